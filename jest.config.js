@@ -1,0 +1,27 @@
+/** Packages that ship only ES modules, which Jest has to transform. */
+const ES_MODULE_PACKAGES = ['@reduxjs/toolkit', 'immer', 'react-redux', 'content-disposition', 'cookie'];
+const NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation'];
+
+const transformOnly = (packages) => [`/node_modules/(?!(.*/node_modules/)?(${packages.join('|')}))`];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,test}/**/*.phone.test.{ts,tsx}'],
+  transformIgnorePatterns: transformOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,server,scripts,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
+      transformIgnorePatterns: transformOnly(ES_MODULE_PACKAGES),
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

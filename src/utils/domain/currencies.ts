@@ -1,0 +1,19 @@
+import { data as isoCurrencies } from 'currency-codes';
+
+export interface Currency {
+  code: string;
+  name: string;
+  decimals: number;
+}
+
+export const CURRENCIES: readonly Currency[] = [
+  ...isoCurrencies.map(({ code, currency, digits }) => ({ code, name: currency, decimals: digits })),
+  // In ISO 4217 since 2025, after the library's list was made.
+  { code: 'XCG', name: 'Caribbean Guilder', decimals: 2 },
+];
+
+const byCode = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
+
+export function findCurrency(code: string): Currency | undefined {
+  return byCode.get(code.trim().toUpperCase());
+}

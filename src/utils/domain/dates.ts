@@ -1,0 +1,27 @@
+import moment from 'moment';
+
+/** A calendar day as `YYYY-MM-DD`. Days compare as text and have no time zone. */
+export type Day = string;
+
+export const EARLIEST_DAY: Day = '1900-01-01';
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+/** The day that the device's calendar shows at an instant. */
+export function localDay(instant: Date | number): Day {
+  return moment(instant).format(DAY_FORMAT);
+}
+
+/** Noon, because daylight saving skips midnight in some zones. */
+export function localNoon(day: Day): Date {
+  return moment(day, DAY_FORMAT, true).hour(12).toDate();
+}
+
+/** The latest day that has begun anywhere, which is as much as a server can check. */
+export function tomorrowInUtc(instant: number): Day {
+  return moment.utc(instant).add(1, 'day').format(DAY_FORMAT);
+}
+
+export function formatDay(day: Day): string {
+  return moment.utc(day, DAY_FORMAT, true).format('D MMM YYYY');
+}

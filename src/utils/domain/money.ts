@@ -1,0 +1,94 @@
+import symbolOf from 'currency-symbol-map';
+
+import { type Currency, findCurrency } from './currencies';
+import { type NumberFault, parseNumber, toPlainNumerals } from './numerals';
+
+export const MAX_PRICE_MINOR = 999_999_999;
+export const MAX_PRICE_LENGTH = 40;
+export const CURRENCY_NEEDED = 'Choose a currency for this price.';
+
+export type ParsedPrice = { ok: true; minor: number | null } | { ok: false; message: string };
+
+/** Signs in daily use beside the one that the symbol library lists. */
+const OTHER_SIGNS: Record<string, string[]> = {
+  CHF: ['FR', 'SFR'],
+  CNY: ['元', 'RMB'],
+  CZK: ['KC'],
+  EUR: ['EURO', 'EUROS'],
+  INR: ['RS'],
+  JPY: ['円'],
+  KRW: ['원'],
+  KWD: ['KD', 'د.ك'],
+  PLN: ['ZL'],
+  RUB: ['РУБ', 'Р'],
+  TRY: ['TL'],
+  UAH: ['ГРН'],
+};
+
+/** A sign, the number with an optional "no cents" dash (18,- or 18:-), and a sign again. */
+const PRICE_PARTS = /^([^\d-]*?[^\d\s.,-]\.?)?\s?([-\d.,' ]*?\d[.,]?)(?:[.,:/]?-+)?\s?([^\d\s.,-]\D*)?$/;
+
+const refuse = (message: string): ParsedPrice => ({ ok: false, message });
+const signKey = (sign: string): string => sign.normalize('NFKC').replace(/[.\s]/g, '').toUpperCase();
+
+function isSignOf({ code }: Currency, sign: string): boolean {
+  const symbol = symbolOf(code) ?? code;
+  const withCountry = [code, code.slice(0, 2), code.slice(0, 1)].map((prefix) => prefix + symbol);
+  return [code, symbol, ...withCountry, ...(OTHER_SIGNS[code] ?? [])].some((own) => signKey(own) === signKey(sign));
+}
+
+function explain(fault: NumberFault, amount: string, { code, decimals }: Currency): string {
+  switch (fault) {
+    case 'negative':
+      return 'A price cannot be negative.';
+    case 'too-precise':
+      return decimals === 0 ? `${code} has no decimals.` : `${code} has at most ${decimals} decimals.`;
+    case 'ambiguous':
+      return (
+        `Is the ${amount.includes(',') ? 'comma' : 'point'} in ${amount} a thousands or a decimal mark? ` +
+        `Type ${amount.replace(/\D/g, '')}, or use at most 2 decimals.`
+      );
+    case 'malformed':
+      return `Enter the price as a number, such as ${formatAmount(18 * 10 ** decimals, code)}.`;
+  }
+}
+
+/** Turns a typed or pasted price into minor units. Blank is no price; zero is a price. */
+export function parsePrice(text: string, currencyCode: string | null): ParsedPrice {
+  const plain = toPlainNumerals(text);
+  if (plain === '') return { ok: true, minor: null };
+  if (plain.length > MAX_PRICE_LENGTH) return refuse('This is too long to be a price.');
+  const currency = findCurrency(currencyCode ?? '');
+  if (!currency) return refuse(CURRENCY_NEEDED);
+
+  // French price tags put the sign where the decimal mark goes: 18€50.
+  const parts = PRICE_PARTS.exec(plain.replace(/^(\d+)€(\d\d)$/, '$1.$2€'));
+  if (!parts) return refuse(explain(plain.startsWith('-') ? 'negative' : 'malformed', plain, currency));
+  const [, before, amount = '', after] = parts;
+  const foreignSign = [before, after].find((sign) => sign && !isSignOf(currency, sign));
+  if (foreignSign) {
+    return refuse(`“${foreignSign}” does not stand for ${currency.code}. Remove it or change the currency.`);
+  }
+
+  // ISO 4217 gives the Iraqi dinar three decimals, but its prices run to thousands and are written 25,000.
+  if (currency.code === 'IQD' && /^[1-9]\d{0,2},\d{3}$/.test(amount)) {
+    return refuse(explain('ambiguous', amount, currency));
+  }
+  const number = parseNumber(amount, currency.decimals);
+  if (!number.ok) return refuse(explain(number.fault, amount, currency));
+  if (number.scaled > MAX_PRICE_MINOR) {
+    return refuse(`The highest price is ${formatMoney(MAX_PRICE_MINOR, currency.code)}.`);
+  }
+  return { ok: true, minor: number.scaled };
+}
+
+/** `minor` may be digits as text, because a total can pass what a number holds exactly. */
+export function formatAmount(minor: number | string, currencyCode: string): string {
+  const decimals = findCurrency(currencyCode)?.decimals ?? 0;
+  const digits = String(minor).padStart(decimals + 1, '0');
+  return decimals === 0 ? digits : `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
+}
+
+export function formatMoney(minor: number | string, currencyCode: string): string {
+  return `${formatAmount(minor, currencyCode)} ${currencyCode}`;
+}

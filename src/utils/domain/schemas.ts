@@ -1,0 +1,133 @@
+import { z } from 'zod';
+
+import { AMMO_MAKERS, BULLET_TYPES, FIREARM_MAKERS } from './catalog';
+import { findCountry } from './countries';
+import { findCurrency } from './currencies';
+import { type Day, EARLIEST_DAY } from './dates';
+import { CURRENCY_NEEDED, MAX_PRICE_MINOR } from './money';
+import { toPlainNumerals } from './numerals';
+import { nullableText, text } from './text';
+
+export type FieldErrors = Record<string, string>;
+export type Checked<T> = { ok: true; value: T } | { ok: false; fields: FieldErrors };
+
+function wholeNumber(label: string, min: number, max: number): z.ZodNumber {
+  const error = `${label} must be a whole number from ${min} to ${max}.`;
+  return z.int({ error }).min(min, { error }).max(max, { error });
+}
+
+function day(label: string): z.ZodType<Day> {
+  return z.iso
+    .date({ error: `${label} must be a real date.` })
+    .refine((value) => value >= EARLIEST_DAY, `${label} cannot be before 1900.`);
+}
+
+function nullableCode(find: (code: string) => unknown, error: string): z.ZodType<string | null> {
+  return z
+    .string({ error })
+    .trim()
+    .toUpperCase()
+    .refine((code) => code === '' || find(code) !== undefined, error)
+    .nullish()
+    .transform((code) => code || null);
+}
+
+/** Pasted serials carry invisible characters, which would hide a duplicate. */
+const tidySerial = (typed: string): string => typed.replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '').toUpperCase();
+
+export const idSchema = z.guid({ error: 'This must be a UUID.' }).toLowerCase();
+
+export const emailSchema = z
+  .string({ error: 'Enter your e-mail address.' })
+  .trim()
+  .toLowerCase()
+  .min(1, 'Enter your e-mail address.')
+  .max(254, 'This e-mail address is too long.')
+  .regex(z.regexes.html5Email, 'Enter an e-mail address such as name@example.com.');
+
+export const CODE_LENGTH = 8;
+
+/** A sign-in code with its spaces removed. Whether it is right is for the server to say. */
+export const codeSchema = z
+  .string({ error: 'Enter the code from the e-mail.' })
+  .overwrite((typed) => toPlainNumerals(typed).replace(/ /g, ''))
+  .min(1, 'Enter the code from the e-mail.');
+
+const caliber = text({ label: 'Caliber', min: 1, max: 30 });
+const notes = nullableText({ label: 'Notes', max: 500, multiline: true });
+
+const profileSchema = z.object({
+  displayName: text({ label: 'Display name', min: 1, max: 50 }),
+  country: nullableCode(findCountry, 'Choose a country from the list.'),
+  appLock: z.boolean({ error: 'App lock must be true or false.' }).default(false),
+});
+
+const firearmSchema = z.object({
+  manufacturer: z.enum(FIREARM_MAKERS, { error: 'Choose CZ or Smith & Wesson.' }),
+  model: text({ label: 'Model', min: 1, max: 60 }),
+  caliber,
+  serialNumber: text({ label: 'Serial number', min: 3, max: 30, tidy: tidySerial }),
+  acquiredOn: day('Acquisition date'),
+  condition: z.literal('NEW', { error: 'Condition must be NEW.' }).default('NEW'),
+  notes,
+});
+
+const purchaseSchema = z.object({
+  firearmId: idSchema,
+  manufacturer: z.enum(AMMO_MAKERS, { error: 'Choose Sellier & Bellot, Magtech or Colt.' }),
+  product: text({ label: 'Product line', max: 60 }).default(''),
+  caliber,
+  bulletType: z.enum(BULLET_TYPES, { error: 'Choose FMJ, JHP, SP, LRN or Other.' }),
+  grain: wholeNumber('Bullet weight', 1, 1000).nullable().default(null),
+  boxes: wholeNumber('Boxes', 1, 999),
+  roundsPerBox: wholeNumber('Rounds per box', 1, 1000),
+  pricePerBoxMinor: wholeNumber('Price per box in minor units', 0, MAX_PRICE_MINOR).nullable().default(null),
+  currency: nullableCode(findCurrency, 'Choose a currency from the list.'),
+  purchasedOn: day('Purchase date'),
+  seller: nullableText({ label: 'Seller', max: 80 }),
+  notes,
+});
+
+export type ProfileFields = z.output<typeof profileSchema>;
+export type FirearmFields = z.output<typeof firearmSchema>;
+export type PurchaseFields = z.output<typeof purchaseSchema>;
+
+/** A purchase's numbers alone, which is all that a form's live total needs to be valid. */
+export const quantitySchema = purchaseSchema.pick({ boxes: true, roundsPerBox: true });
+
+type Input = Record<string, unknown>;
+
+/**
+ * Gives the clean value, without unknown fields, or the first message for every faulty field. `alsoWrong` holds
+ * faults that the schema cannot see; they are found apart from it so that an owner gets all messages at once.
+ */
+export function check<T>(schema: z.ZodType<T>, input: unknown, alsoWrong: FieldErrors = {}): Checked<T> {
+  const result = schema.safeParse(input);
+  if (result.success && Object.keys(alsoWrong).length === 0) return { ok: true, value: result.data };
+  const fields: FieldErrors = {};
+  for (const { path, message } of result.error?.issues ?? []) fields[String(path[0] ?? 'body')] ??= message;
+  return { ok: false, fields: { ...alsoWrong, ...fields } };
+}
+
+function futureDay(input: Input, name: string, label: string, latestDay: Day): FieldErrors {
+  const value = input[name];
+  return typeof value === 'string' && value > latestDay ? { [name]: `${label} cannot be in the future.` } : {};
+}
+
+export function checkProfile(input: Input): Checked<ProfileFields> {
+  return check(profileSchema, input);
+}
+
+export function checkFirearm(input: Input, latestDay: Day): Checked<FirearmFields> {
+  return check(firearmSchema, input, futureDay(input, 'acquiredOn', 'Acquisition date', latestDay));
+}
+
+export function checkPurchase(input: Input, latestDay: Day): Checked<PurchaseFields> {
+  const hasPrice = input.pricePerBoxMinor != null;
+  const hasCurrency = typeof input.currency === 'string' && input.currency.trim() !== '';
+  const checked = check(purchaseSchema, input, {
+    ...futureDay(input, 'purchasedOn', 'Purchase date', latestDay),
+    ...(hasPrice && !hasCurrency && { currency: CURRENCY_NEEDED }),
+  });
+  return checked.ok && !hasPrice ? { ok: true, value: { ...checked.value, currency: null } } : checked;
+}
