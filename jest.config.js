@@ -8,6 +8,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.phone.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/src/utils/device/testing/setup.ts'],
   transformIgnorePatterns: transformOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
 });
 

@@ -1,0 +1,64 @@
+import {
+  generateAuthenticationOptions,
+  generateRegistrationOptions,
+  verifyAuthenticationResponse,
+  verifyRegistrationResponse,
+} from '@simplewebauthn/server';
+import { Platform } from 'react-native';
+
+import { passkeys } from './passkeys';
+import { phone } from './testing/phone';
+
+const rpID = 'register.example.com';
+const expected = {
+  expectedRPID: rpID,
+  expectedOrigin: Platform.select({
+    ios: `https://${rpID}`,
+    android: 'android:apk-key-hash:q6urq6urq6urq6urq6urq6urq6urq6urq6urq6urq6s',
+  }),
+};
+
+const registrationOptions = () =>
+  generateRegistrationOptions({ rpID, rpName: 'Register', userName: 'alex@example.com' });
+
+test('a verifier accepts a new passkey and then a sign-in with it', async () => {
+  const creation = await registrationOptions();
+  const { registrationInfo } = await verifyRegistrationResponse({
+    ...expected,
+    expectedChallenge: creation.challenge,
+    response: await passkeys.create(creation),
+  });
+
+  const request = await generateAuthenticationOptions({ rpID });
+  const response = await passkeys.get(request);
+  const signIn = await verifyAuthenticationResponse({
+    ...expected,
+    expectedChallenge: request.challenge,
+    response,
+    credential: registrationInfo.credential,
+  });
+
+  expect(signIn.verified).toBe(true);
+  expect(response.clientExtensionResults).toEqual({});
+});
+
+test('cancelling gives null', async () => {
+  phone.passkeys.error = 'UserCancelled';
+
+  expect(await passkeys.create(await registrationOptions())).toBeNull();
+  expect(await passkeys.get(await generateAuthenticationOptions({ rpID }))).toBeNull();
+});
+
+test.each(['RequestFailed', 'BadConfiguration', 'NoCreateOption'])('%s rejects with an Error', async (code) => {
+  phone.passkeys.error = code;
+  const attempt = passkeys.create(await registrationOptions());
+
+  await expect(attempt).rejects.toBeInstanceOf(Error);
+  await expect(attempt).rejects.toHaveProperty('cause', code);
+});
+
+test('a system too old for passkeys rejects', async () => {
+  phone.osVersion = Platform.select({ ios: '14.8', android: 27 });
+
+  await expect(passkeys.create(await registrationOptions())).rejects.toThrow('not supported');
+});
