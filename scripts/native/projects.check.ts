@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { DEFAULT_SETTINGS, ROOT } from '../expo';
+import { digestFiles, listFiles } from '../files';
+import { generateProjects, PLATFORMS } from './projects';
+
+const BUILD_PRODUCTS = /\/(build|Pods|\.gradle|\.kotlin|\.cxx|\.idea|xcuserdata)\/|\.xcworkspace\/|local|\.DS_Store/;
+
+function digestProjects(root: string): Record<string, string> {
+  const files = PLATFORMS.flatMap((platform) => listFiles(root, platform));
+  return digestFiles(
+    root,
+    files.filter((file) => !BUILD_PRODUCTS.test(file)),
+  );
+}
+
+const read = (file: string, root = ROOT) => readFileSync(join(root, file), 'utf8');
+const matches = (text: string, pattern: RegExp) => Array.from(text.matchAll(pattern), ([, match]) => match);
+
+const manifest = read('android/app/src/main/AndroidManifest.xml');
+
+test('android/ and ios/ are what `npm run generate:native` writes with no settings', () => {
+  assert.deepEqual(digestProjects(ROOT), digestProjects(generateProjects(DEFAULT_SETTINGS)));
+});
+
+test('the settings decide the app id and the passkey domain', () => {
+  const settings = { APP_ID: 'org.example.safe', EXPO_PUBLIC_API_URL: 'https://safe.example.org:8443/api' };
+  const root = generateProjects({ ...DEFAULT_SETTINGS, ...settings });
+
+  assert.match(read('ios/Register/Register.entitlements', root), /<string>webcredentials:safe\.example\.org<\/string>/);
+  assert.match(read('ios/Register.xcodeproj/project.pbxproj', root), /BUNDLE_IDENTIFIER = "?org\.example\.safe"?;/);
+  assert.match(read('android/app/build.gradle', root), /applicationId 'org\.example\.safe'/);
+});
+
+test('SQLCipher is on', () => {
+  assert.match(read('android/gradle.properties'), /^expo\.sqlite\.useSQLCipher=true$/m);
+  assert.equal(JSON.parse(read('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher'], 'true');
+});
+
+test('Android neither backs up nor transfers the data', () => {
+  assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
+
+  const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml');
+  for (const section of ['cloud-backup', 'device-transfer']) {
+    const [body = ''] = matches(rules, new RegExp(`<${section}>(.*)</${section}>`, 'gs'));
+    const excluded = matches(body, /<exclude domain="(\w+)" path="\."/g);
+    assert.deepEqual(excluded, ['root', 'file', 'database', 'sharedpref', 'external']);
+  }
+});
+
+test('Android blanks the app in Recents', () => {
+  const activity = read('android/app/src/main/java/com/example/register/MainActivity.kt');
+  assert.match(activity, /setRecentsScreenshotEnabled\(false\).*else.*FLAG_SECURE/s);
+});
+
+test('an Android release is never signed with the debug key, and allows no plain HTTP', () => {
+  const gradle = read('android/app/build.gradle');
+  assert.deepEqual(matches(gradle, /(\w+) \{[^{}]*signingConfigs\.debug/g), ['debug']);
+  assert.doesNotMatch(manifest, /usesCleartextTraffic/);
+});
+
+test('iOS says what Face ID is for', () => {
+  assert.match(read('ios/Register/Info.plist'), /NSFaceIDUsageDescription<\/key>\s*<string>Face ID unlocks/);
+});
