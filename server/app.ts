@@ -1,0 +1,59 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+
+import { createCodeSender, type SendCode } from './auth/mail';
+import { createTokenCodec } from './auth/tokens';
+import { guardRoutes } from './http/access';
+import { answerUnreadableRequest, createErrorHandler, refuseUnknownRoute } from './http/errors';
+import { acceptOnlyJson, BODY_LIMIT } from './http/input';
+import { servePreview } from './http/preview';
+import { accountRoutes } from './routes/account';
+import { emailRoutes } from './routes/email';
+import { healthRoute } from './routes/health';
+import { passkeyRoutes } from './routes/passkeys';
+import { recordRoutes } from './routes/records';
+import { sessionRoutes } from './routes/sessions';
+import { wellKnownRoutes } from './routes/wellKnown';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { openStore } from './store';
+import { openDataFolder } from './store/dataFolder';
+import { type Clock, SECOND } from './time';
+
+const ROUTES = [healthRoute, wellKnownRoutes, emailRoutes, passkeyRoutes, sessionRoutes, accountRoutes, recordRoutes];
+
+export interface AppOptions {
+  previewFolder?: string;
+  now?: Clock;
+  sendCode?: SendCode;
+  log?: (line: string) => void;
+}
+
+/** Builds the server without listening. It holds the data folder until it is closed. */
+export function buildApp(settings: Settings, options: AppOptions = {}): FastifyInstance {
+  const { previewFolder, now = Date.now, sendCode = createCodeSender(settings), log = console.error } = options;
+  const handleError = createErrorHandler(log);
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: 30 * SECOND,
+    trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
+    // A request that arrives on an open connection during shutdown is served, not cut off.
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+    clientErrorHandler: answerUnreadableRequest,
+  });
+  app.setErrorHandler(handleError);
+
+  const folder = openDataFolder(settings.DATA_DIR);
+  const store = openStore(folder, now);
+  app.addHook('onClose', () => store.close());
+  const services: Services = { settings, store, sendCode, now, tokenCodec: createTokenCodec(folder.keyedHash, now) };
+
+  app.register(async (api) => {
+    acceptOnlyJson(api);
+    await guardRoutes(api, services);
+    for (const addRoutes of ROUTES) addRoutes(api, services);
+    api.setNotFoundHandler(refuseUnknownRoute);
+  });
+  if (previewFolder) app.register(servePreview, { folder: previewFolder });
+  return app;
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import { createSigner, createVerifier } from 'fast-jwt';
+
+import type { Tokens } from '../../src/utils/domain/protocol';
+import { type Clock, MINUTE, SECOND } from '../time';
+import type { KeyedHash } from './keyedHash';
+
+const ACCESS_LIFETIME = 15 * MINUTE;
+
+export interface SessionRef {
+  uid: string;
+  sessionId: string;
+}
+
+/** A refresh token names its parent, so a session stores one hash however many replies were lost. */
+export interface RefreshToken extends SessionRef {
+  hash: string;
+  parentHash: string | null;
+}
+
+export interface TokenCodec {
+  issue(session: SessionRef, parentHash: string | null): { tokens: Tokens; refreshHash: string };
+  readAccess(token: string): SessionRef | undefined;
+  readRefresh(token: string): RefreshToken | undefined;
+}
+
+function createJwt<Extra>(key: string) {
+  type Claims = Extra & { sub: string; sid: string; iat: number };
+  const sign = createSigner<Claims>({ key, algorithm: 'HS256' });
+  // Expiry is checked against the injected clock instead.
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true });
+  const read = (token: string): Claims | undefined => {
+    try {
+      return verify(token);
+    } catch {
+      return undefined;
+    }
+  };
+  return { sign, read };
+}
+
+export function createTokenCodec(keyedHash: KeyedHash, now: Clock): TokenCodec {
+  const access = createJwt<{ exp: number }>(keyedHash('key', 'access'));
+  const refresh = createJwt<{ jti: string; parent: string | null }>(keyedHash('key', 'refresh'));
+  const hashOf = (token: string): string => keyedHash('refresh token', token);
+
+  return {
+    issue({ uid, sessionId }, parentHash) {
+      const claims = { sub: uid, sid: sessionId, iat: Math.floor(now() / SECOND) };
+      const accessToken = access.sign({ ...claims, exp: claims.iat + ACCESS_LIFETIME / SECOND });
+      const refreshToken = refresh.sign({ ...claims, jti: randomUUID(), parent: parentHash });
+      return { tokens: { accessToken, refreshToken }, refreshHash: hashOf(refreshToken) };
+    },
+
+    readAccess(token) {
+      const claims = access.read(token);
+      return claims && now() < claims.exp * SECOND ? { uid: claims.sub, sessionId: claims.sid } : undefined;
+    },
+
+    readRefresh(token) {
+      const claims = refresh.read(token);
+      return claims && { uid: claims.sub, sessionId: claims.sid, hash: hashOf(token), parentHash: claims.parent };
+    },
+  };
+}

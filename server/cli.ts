@@ -1,0 +1,51 @@
+import { parseArgs } from 'node:util';
+
+import { serve } from './serve';
+import { readSettings } from './settings';
+import { backUp, restore } from './store/backup';
+
+const USAGE = `Usage:
+  firearm-register                 Serve the API and the browser preview on this machine
+  firearm-register --api-only      Serve the API alone, as it is deployed
+  firearm-register backup <file>   Copy the database to a new file, also while the server runs
+  firearm-register restore <file>  Replace the database with a backup; stop the server first
+  firearm-register --help          Show this text
+
+Settings, read from the environment and explained in docs/server.md:
+  PORT, HOST             Where to listen (8080, 127.0.0.1)
+  DATA_DIR               Where the data is kept (./data)
+  SMTP_URL, MAIL_FROM    How to mail sign-in codes (printed here when unset)
+  PUBLIC_URL             The address that passkeys belong to (http://localhost:<PORT>)
+  TRUST_PROXY            Proxies whose X-Forwarded-For is believed (off)
+  RATE_LIMIT_PER_MINUTE  Requests per account or client address (6000)
+  IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256
+                         The phone apps that may use passkeys (none)`;
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { 'api-only': { type: 'boolean' }, help: { type: 'boolean', short: 'h' } },
+    allowPositionals: true,
+  });
+  if (values.help) return console.log(USAGE);
+
+  const settings = readSettings(process.env);
+  const [command, file, ...extra] = positionals;
+  if (command === undefined) return serve(settings, { withPreview: !values['api-only'] });
+  if (!file || extra.length > 0) throw new Error(USAGE);
+
+  switch (command) {
+    case 'backup':
+      backUp(settings.DATA_DIR, file);
+      return console.log(`Backed up ${settings.DATA_DIR} to ${file}`);
+    case 'restore':
+      restore(settings.DATA_DIR, file);
+      return console.log(`Restored ${settings.DATA_DIR} from ${file}`);
+    default:
+      throw new Error(USAGE);
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

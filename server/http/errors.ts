@@ -1,0 +1,50 @@
+import type { Socket } from 'node:net';
+
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { ERROR_STATUS, type ErrorBody } from '../../src/utils/domain/protocol';
+import { Refusal } from '../refusal';
+import { timestamp } from '../time';
+import { API_HEADERS } from './headers';
+import { BODY_LIMIT } from './input';
+
+const UNREADABLE: ErrorBody = { code: 'BAD_REQUEST', message: 'The request is malformed, or its body is not JSON.' };
+
+function toRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new Refusal('TOO_LARGE', `The body is over ${BODY_LIMIT / 1024} KiB.`);
+  if (statusCode < 500) return new Refusal(UNREADABLE.code, UNREADABLE.message);
+  return new Refusal('INTERNAL', 'The server could not do this. Try again.');
+}
+
+/** Leaves out the URL and the error's message, either of which may quote an address or a serial. */
+function describeFault({ name, code = '', message, stack = '' }: FastifyError, request: FastifyRequest): string {
+  const frames = stack.replace(message, '').match(/\n +at .*/g) ?? [];
+  return `${timestamp(Date.now())} ${request.method} ${request.routeOptions.url}: ${name} ${code}${frames.join('')}`;
+}
+
+export function createErrorHandler(log: (line: string) => void) {
+  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
+    const { code, message, details } = toRefusal(error);
+    if (code === 'INTERNAL') log(describeFault(error, request));
+    if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+    const body: ErrorBody = { code, message, fields: details.fields };
+    reply.code(ERROR_STATUS[code]).headers(API_HEADERS).send(body);
+  };
+}
+
+export async function refuseUnknownRoute(): Promise<never> {
+  throw new Refusal('NOT_FOUND', 'There is no such route.');
+}
+
+/** For bytes that Node could not parse as HTTP, where there is no reply object to use. */
+export function answerUnreadableRequest({ code }: { code: string }, socket: Socket): void {
+  // A request that timed out gets no refusal, so that the app sends it again.
+  if (socket.writable && code.startsWith('HPE_')) {
+    const body = JSON.stringify(UNREADABLE);
+    const headers = Object.entries({ ...API_HEADERS, 'content-length': body.length, connection: 'close' });
+    socket.write(['HTTP/1.1 400 Bad Request', ...headers.map((header) => header.join(': ')), '', body].join('\r\n'));
+  }
+  socket.destroy();
+}

@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import { isIPv6 } from 'node:net';
+import { join } from 'node:path';
+
+import type { FastifyInstance } from 'fastify';
+
+import { buildApp } from './app';
+import { listeningPort } from './http/port';
+import { isLoopback, type Settings } from './settings';
+import { SECOND } from './time';
+
+const PREVIEW_FOLDER = join(__dirname, '..', 'dist', 'preview');
+const SHUTDOWN_GRACE = 10 * SECOND;
+
+async function shutDown(app: FastifyInstance): Promise<void> {
+  // Node closes only the connections that are idle now, not those whose request is yet to finish.
+  setInterval(() => app.server.closeIdleConnections(), 50).unref();
+  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref();
+  await app.close();
+}
+
+/** Passkeys work on localhost but not on an IP address, so that is the name to hand out. */
+function hostName(host: string): string {
+  if (['127.0.0.1', '::1', '0.0.0.0', '::'].includes(host)) return 'localhost';
+  return isIPv6(host) ? `[${host}]` : host;
+}
+
+/** Listens until SIGTERM or SIGINT. */
+export async function serve(settings: Settings, { withPreview }: { withPreview: boolean }): Promise<void> {
+  const { HOST, PORT } = settings;
+  if (withPreview && !isLoopback(HOST))
+    throw new Error('HOST must be loopback for the preview. Deploy with --api-only.');
+  if (withPreview && !existsSync(join(PREVIEW_FOLDER, 'index.html'))) {
+    throw new Error('The browser preview is not built. Run "npm start", or pass --api-only.');
+  }
+
+  const app = buildApp(settings, { previewFolder: withPreview ? PREVIEW_FOLDER : undefined });
+  await app.ready();
+  try {
+    await app.listen({ host: HOST, port: PORT });
+  } catch (cause) {
+    await app.close();
+    throw new Error(`Cannot listen on HOST ${HOST} and PORT ${PORT}: ${(cause as Error).message}`, { cause });
+  }
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => shutDown(app));
+
+  const address = `http://${hostName(HOST)}:${listeningPort(app)}`;
+  console.log(withPreview ? `Open the register at ${address}` : `The API is listening at ${address}`);
+  if (!settings.SMTP_URL) console.log('No SMTP_URL is set, so codes are printed here instead of being mailed.');
+}

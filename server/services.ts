@@ -1,0 +1,14 @@
+import type { SendCode } from './auth/mail';
+import type { TokenCodec } from './auth/tokens';
+import type { Settings } from './settings';
+import type { Store } from './store';
+import type { Clock } from './time';
+
+/** All that a route may use. */
+export interface Services {
+  settings: Settings;
+  store: Store;
+  tokenCodec: TokenCodec;
+  sendCode: SendCode;
+  now: Clock;
+}

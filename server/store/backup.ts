@@ -1,0 +1,76 @@
+import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+
+import Sqlite, { type Database } from 'better-sqlite3';
+
+import type { KeyedHash } from '../auth/keyedHash';
+import { hashOfDeleted } from './accounts';
+import { connect } from './connection';
+import { databaseFileIn, openDataFolder, OWNER_ONLY } from './dataFolder';
+import { APPLICATION_ID } from './migrations';
+
+function closing(db: Database, use: (db: Database) => void): void {
+  try {
+    use(db);
+  } finally {
+    db.close();
+  }
+}
+
+/** Writes a consistent copy to a new file, without holding up a server that is using the source. */
+function snapshot(source: string, target: string): void {
+  closing(new Sqlite(source, { readonly: true }), (db) => {
+    if (db.pragma('application_id', { simple: true }) !== APPLICATION_ID) {
+      throw new Error(`${source} is not a database of this server.`);
+    }
+    writeFileSync(target, '', { flag: 'wx', mode: OWNER_ONLY });
+    try {
+      db.pragma('synchronous = FULL');
+      db.prepare('VACUUM INTO ?').run(target);
+    } catch (error) {
+      rmSync(target);
+      throw error;
+    }
+  });
+}
+
+export function backUp(dataDir: string, file: string): void {
+  if (!existsSync(databaseFileIn(dataDir))) throw new Error(`DATA_DIR ${dataDir} holds no database.`);
+  snapshot(databaseFileIn(dataDir), file);
+}
+
+/** Going back in time must not undo a deletion or a sign-out, so those come from the database being replaced. */
+function prepareForService(restored: Database, replacedFile: string, keyedHash: KeyedHash): void {
+  if (restored.pragma('integrity_check', { simple: true }) !== 'ok') throw new Error('The backup is damaged.');
+  restored.function('hash_of_deleted', (uid) => hashOfDeleted(keyedHash, String(uid)));
+  restored.prepare('ATTACH ? AS replaced').run(replacedFile);
+  restored.exec(`
+    INSERT OR IGNORE INTO main.deleted_accounts SELECT * FROM replaced.deleted_accounts;
+    DELETE FROM main.accounts WHERE hash_of_deleted(uid) IN main.deleted_accounts;
+    DELETE FROM main.sessions;
+    INSERT INTO main.sessions SELECT * FROM replaced.sessions WHERE uid IN (SELECT uid FROM main.accounts);
+    DELETE FROM main.codes;
+    DELETE FROM main.challenges;
+    UPDATE main.accounts SET cursor_epoch = hex(randomblob(8));
+    DETACH replaced;
+  `);
+}
+
+export function restore(dataDir: string, file: string): void {
+  if (!existsSync(file)) throw new Error(`There is no backup at ${file}.`);
+  const { databaseFile, keyedHash, release } = openDataFolder(dataDir);
+  const draft = `${databaseFile}.restoring`;
+  const removeDraft = (): void => ['', '-wal', '-shm'].forEach((suffix) => rmSync(draft + suffix, { force: true }));
+  try {
+    removeDraft();
+    snapshot(file, draft);
+    // Brings the replaced database to the same schema, or creates it in a new folder.
+    connect(databaseFile).close();
+    closing(connect(draft), (restored) => prepareForService(restored, databaseFile, keyedHash));
+    // SQLite removes the log on closing, unless another program, such as a backup, still has the database open.
+    if (existsSync(`${databaseFile}-wal`)) throw new Error('Another program has the database open.');
+    renameSync(draft, databaseFile);
+  } finally {
+    removeDraft();
+    release();
+  }
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import { MINUTE } from '../time';
+import type { StoreContext } from './context';
+
+export const CHALLENGE_LIFETIME = 5 * MINUTE;
+
+export interface Passkey {
+  id: string;
+  publicKey: Uint8Array<ArrayBuffer>;
+  counter: number;
+}
+
+type OwnedPasskey = Passkey & { uid: string };
+
+/** A challenge belongs to the owner who is adding a passkey, or to null when it is for signing in. */
+export interface Passkeys {
+  /** Gives the challenge's id. */
+  keepChallenge(challenge: string, uid: string | null): Promise<string>;
+  takeChallenge(id: string, uid: string | null): Promise<string | undefined>;
+  /** False if the passkey's id is taken. */
+  add(uid: string, passkey: Passkey): Promise<boolean>;
+  find(id: string): Promise<OwnedPasskey | undefined>;
+  idsOf(uid: string): Promise<string[]>;
+  recordUse(id: string, counter: number): Promise<void>;
+}
+
+export function createPasskeys({ db, now, commit, commitFor }: StoreContext): Passkeys {
+  const pruneChallenges = db.prepare('DELETE FROM challenges WHERE expires_at <= ?');
+  const insertChallenge = db.prepare('INSERT INTO challenges (id, uid, challenge, expires_at) VALUES (?, ?, ?, ?)');
+  const deleteChallenge = db
+    .prepare<[string, string | null, number], string>(
+      'DELETE FROM challenges WHERE id = ? AND uid IS ? AND expires_at > ? RETURNING challenge',
+    )
+    .pluck();
+  const insert = db.prepare(
+    'INSERT INTO passkeys (id, uid, public_key, counter) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING',
+  );
+  const select = db.prepare<[string], OwnedPasskey>(
+    'SELECT id, uid, public_key AS publicKey, counter FROM passkeys WHERE id = ?',
+  );
+  const selectIds = db.prepare<[string], string>('SELECT id FROM passkeys WHERE uid = ?').pluck();
+  const raiseCounter = db.prepare('UPDATE passkeys SET counter = max(counter, ?) WHERE id = ?');
+
+  return {
+    keepChallenge(challenge, uid) {
+      const keep = (): string => {
+        const id = randomUUID();
+        pruneChallenges.run(now());
+        insertChallenge.run(id, uid, challenge, now() + CHALLENGE_LIFETIME);
+        return id;
+      };
+      return uid ? commitFor(uid, keep) : commit(keep);
+    },
+    takeChallenge: (id, uid) => commit(() => deleteChallenge.get(id, uid, now())),
+    add: (uid, { id, publicKey, counter }) => commitFor(uid, () => insert.run(id, uid, publicKey, counter).changes > 0),
+    find: async (id) => select.get(id),
+    idsOf: async (uid) => selectIds.all(uid),
+    recordUse: (id, counter) => commit(() => void raiseCounter.run(counter, id)),
+  };
+}

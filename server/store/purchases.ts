@@ -1,0 +1,26 @@
+import type { Database } from 'better-sqlite3';
+
+import type { PurchaseFields } from '../../src/utils/domain/schemas';
+import { invalid } from '../refusal';
+import { createOwnRecords } from './ownership';
+import type { RecordTable } from './records';
+
+export function createPurchaseTable(db: Database): RecordTable<PurchaseFields> {
+  const ownFirearms = createOwnRecords(db, 'firearms');
+  const upsert = db.prepare(`
+    INSERT INTO purchases (id, uid, version, firearm_id, json) VALUES (?, ?, ?, ?, ?)
+    ON CONFLICT (id) DO UPDATE SET version = excluded.version, json = excluded.json`);
+  const clear = db.prepare('UPDATE purchases SET version = ?, firearm_id = NULL, json = NULL WHERE uid = ? AND id = ?');
+
+  return {
+    save({ id, ownerUid, version, firearmId }, json, previous) {
+      if (previous && previous.firearmId !== firearmId) {
+        throw invalid({ firearmId: 'A purchase cannot move to another firearm.' });
+      }
+      ownFirearms.live(ownerUid, firearmId);
+      upsert.run(id, ownerUid, version, firearmId, json);
+    },
+
+    markDeleted: (uid, id, version) => void clear.run(version, uid, id),
+  };
+}

@@ -1,0 +1,88 @@
+import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
+import { EventEmitter, once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { createClient, TEST_SETTINGS } from './client';
+import { httpTransport } from './http';
+
+type Environment = Record<string, string>;
+
+const CLI = ['--import', 'tsx', 'server/cli.ts'];
+
+/** Passes on none of the developer's own settings, so that a test can never reach their data or mail server. */
+const processOptions = (env: Environment) => ({
+  cwd: join(__dirname, '..', '..'),
+  env: { PATH: process.env.PATH, ...env } as unknown as NodeJS.ProcessEnv,
+});
+
+/** Runs the command to its end. */
+export function runCli(args: string[], env: Environment = {}) {
+  return spawnSync(process.execPath, [...CLI, ...args], { ...processOptions(env), encoding: 'utf8', timeout: 60_000 });
+}
+
+export type SpawnedServer = Awaited<ReturnType<typeof spawnServer>>;
+
+/** The real command as a child process, on a free port and a temporary folder. */
+export async function spawnServer({ withPreview = false, env = {} as Environment } = {}) {
+  const root = mkdtempSync(join(tmpdir(), 'register-'));
+  const settings = { ...TEST_SETTINGS, DATA_DIR: join(root, 'data'), PORT: '0', ...env };
+  const codes = new Map<string, string>();
+  const printed = new EventEmitter().setMaxListeners(0);
+  let output = '';
+  let child: ChildProcess;
+  let closed: Promise<unknown[]>;
+
+  /** Starts the server, after `stop` or `kill` on the same port and folder. */
+  function start(): Promise<string> {
+    child = spawn(process.execPath, [...CLI, ...(withPreview ? [] : ['--api-only'])], processOptions(settings));
+    closed = once(child, 'close');
+    child.stderr!.on('data', (chunk) => (output += chunk));
+    return new Promise((resolve, reject) => {
+      closed.then(() => reject(new Error(`The server ended:\n${output}`)), reject);
+      createInterface({ input: child.stdout! }).on('line', (line) => {
+        output += `${line}\n`;
+        const [, email, code] = /^Sign-in code for (\S+): (\d+)$/.exec(line) ?? [];
+        if (email && code) printed.emit(email, codes.set(email, code));
+        const [address, port] = /http:\/\/localhost:(\d+)/.exec(line) ?? [];
+        if (!address || !port) return;
+        settings.PORT = port;
+        resolve(address);
+      });
+    });
+  }
+
+  /** Gives the exit code. */
+  async function end(signal: NodeJS.Signals) {
+    child.kill(signal);
+    return (await closed)[0];
+  }
+
+  async function takeCode(email: string) {
+    if (!codes.has(email)) await once(printed, email);
+    const code = codes.get(email)!;
+    codes.delete(email);
+    return code;
+  }
+
+  const url = await start();
+  return {
+    ...createClient(httpTransport(url), takeCode),
+    url,
+    dataDir: settings.DATA_DIR,
+    /** For files of the test's own, such as backups. It is removed on `close`. */
+    scratchDir: root,
+    pid: () => child.pid!,
+    output: () => output,
+    start,
+    stop: () => end('SIGTERM'),
+    kill: () => end('SIGKILL'),
+    restart: () => end('SIGTERM').then(start),
+    async close() {
+      await end('SIGKILL');
+      rmSync(root, { recursive: true });
+    },
+  };
+}

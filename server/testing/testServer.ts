@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { InjectOptions } from 'fastify';
+
+import { type AppOptions, buildApp } from '../app';
+import { type Environment, readSettings } from '../settings';
+import { backUp, restore } from '../store/backup';
+import { createClient, TEST_SETTINGS, type Transport } from './client';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server and database in this process, on a temporary folder. Calls go through `app.inject`. */
+export async function startTestServer({ env, ...options }: AppOptions & { env?: Environment } = {}) {
+  const root = mkdtempSync(join(tmpdir(), 'register-'));
+  const settings = readSettings({ ...TEST_SETTINGS, DATA_DIR: join(root, 'data'), ...env });
+  const codes = new Map<string, string>();
+  const logged: string[] = [];
+  const routes: { method: string; url: string }[] = [];
+  const { now: baseClock = Date.now } = options;
+  let skipped = 0;
+  const now = () => baseClock() + skipped;
+
+  async function start() {
+    const started = buildApp(settings, {
+      sendCode: settings.SMTP_URL ? undefined : async (email, code) => void codes.set(email, code),
+      log: (line) => logged.push(line),
+      ...options,
+      now,
+    });
+    routes.length = 0;
+    started.addHook('onRoute', ({ method, url }) => {
+      for (const each of [method].flat()) routes.push({ method: each, url });
+    });
+    await started.ready();
+    return started;
+  }
+
+  let app = await start();
+
+  async function restartAfter(work = () => {}) {
+    await app.close();
+    try {
+      work();
+    } finally {
+      app = await start();
+    }
+  }
+
+  const inject: Transport = async ({ method, path, ...request }) => {
+    const reply = await app.inject({ method: method as InjectOptions['method'], url: path, ...request });
+    return { status: reply.statusCode, headers: reply.headers, text: reply.body };
+  };
+
+  async function takeCode(email: string) {
+    const code = codes.get(email);
+    if (!code) throw new Error(`No code was sent to ${email}`);
+    codes.delete(email);
+    return code;
+  }
+
+  return {
+    ...createClient(inject, takeCode),
+    /** A restart replaces it, so do not keep it. */
+    get app() {
+      return app;
+    },
+    dataDir: settings.DATA_DIR,
+    routes,
+    logged,
+    now,
+    advanceClock: (milliseconds: number) => void (skipped += milliseconds),
+    restart: () => restartAfter(),
+    /** Gives the backup's path. */
+    backUp() {
+      const file = join(root, `${randomUUID()}.db`);
+      backUp(settings.DATA_DIR, file);
+      return file;
+    },
+    restore: (file: string) => restartAfter(() => restore(settings.DATA_DIR, file)),
+    async close() {
+      await app.close();
+      rmSync(root, { recursive: true });
+    },
+  };
+}
