@@ -4,4 +4,4 @@ const { spawnSync } = require('node:child_process');
 
 const isInsideCheckout = `${process.env.INIT_CWD}/`.startsWith(`${process.cwd()}/`);
 
-if (!isInsideCheckout) process.exitCode = spawnSync('npm', ['run', 'build:preview'], { stdio: 'inherit' }).status ?? 1;
+if (!isInsideCheckout) process.exitCode = spawnSync('npm', ['run', 'prepack'], { stdio: 'inherit' }).status ?? 1;
