@@ -4,6 +4,10 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'dist', 'data', 'coverage', 'test-results', '.expo']),
   expo,
+  // `fc.assert` and `moment.utc` are how those libraries are meant to be used.
+  { rules: { 'import/no-named-as-default-member': 'off' } },
+  // There is no React here, so a function named `use…` is not a hook.
+  { files: ['{server,bench,scripts,test/browser}/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['**/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly', __filename: 'readonly' } },
