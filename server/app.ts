@@ -1,3 +1,5 @@
+import { maxHeaderSize } from 'node:http';
+
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { createCodeSender, type SendCode } from './auth/mail';
@@ -34,6 +36,8 @@ export function buildApp(settings: Settings, options: AppOptions = {}): FastifyI
   const handleError = createErrorHandler(log);
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
+    // An overlong id reaches its route, and is refused there like any other bad id.
+    routerOptions: { maxParamLength: maxHeaderSize },
     requestTimeout: 30 * SECOND,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     // A request that arrives on an open connection during shutdown is served, not cut off.

@@ -30,6 +30,13 @@ function isPasskeyOrigin(text: string): boolean {
   return isSecure && href === `${origin}/` && !isIP(hostname.replace(/[[\]]/g, ''));
 }
 
+const proxy = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+    'must be "off", or list the proxies as IP addresses, CIDR ranges or "loopback"',
+  )
+  .refine((range) => !range.endsWith('/0'), 'cannot cover every address');
+
 const schema = z.object({
   PORT: wholeNumber(0, 65_535).default(8080),
   HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], 'must be an IP address or a host name').default('127.0.0.1'),
@@ -46,15 +53,7 @@ const schema = z.object({
     .string()
     .refine(isPasskeyOrigin, 'must be https://<domain> or http://localhost, with an optional port and no path')
     .optional(),
-  TRUST_PROXY: z.preprocess(
-    (value) => (value === 'off' ? undefined : value),
-    listOf(
-      z.union(
-        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
-        'must be "off", or list the proxies as IP addresses, CIDR ranges or "loopback"',
-      ),
-    ),
-  ),
+  TRUST_PROXY: z.preprocess((value) => (value === 'off' ? undefined : value), listOf(proxy)),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(6000),
   IOS_APP_ID: z
     .string()

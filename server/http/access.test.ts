@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { dumpTables } from '../testing/inspect';
+import { addFirearm, addPurchase } from '../testing/records';
+import { outcome, useServer } from '../testing/useServer';
+
+test('of all routes, only those listed here answer without a token', async () => {
+  const server = await useServer();
+  const open = [];
+  for (const { method, url } of server.routes) {
+    const { status } = await server.call(method, url.replace(':id', randomUUID()), { body: {} });
+    if (status !== 401) open.push(`${method.replace('HEAD', 'GET')} ${url}`);
+  }
+  expect([...new Set(open)].sort()).toEqual([
+    'GET /.well-known/apple-app-site-association',
+    'GET /.well-known/assetlinks.json',
+    'GET /health',
+    'POST /auth/email/start',
+    'POST /auth/email/verify',
+    'POST /auth/passkey/options',
+    'POST /auth/passkey/verify',
+    'POST /auth/refresh',
+    'POST /auth/signout',
+  ]);
+});
+
+test.each(['live', 'deleted'])("no route reveals or changes another owner's %s record", async (state) => {
+  const server = await useServer();
+  const [owner, stranger] = [await server.signIn(), await server.signIn()];
+  const firearms = await addFirearm(owner);
+  const records = { firearms, purchases: await addPurchase(owner, firearms.id) };
+  if (state === 'deleted') await owner.call('DELETE', `/firearms/${firearms.id}`);
+  const before = dumpTables(server.dataDir);
+
+  const routes = server.routes.filter(({ method, url }) => method === 'GET' || url.includes(':'));
+  expect(routes.filter(({ url }) => url.includes(':'))).toHaveLength(10);
+  for (const { method, url } of routes) {
+    const record = records[url.split('/')[1]];
+    const path = url.replace(/:\w+/, () => record.id);
+    const reply = await stranger.call(method, path, { body: record, key: randomUUID() });
+    if (path !== url) expect([method, url, reply.status]).toEqual([method, url, 403]);
+    expect(JSON.stringify(reply.body)).not.toMatch(new RegExp(`${owner.uid}|${firearms.id}|${records.purchases.id}`));
+  }
+  expect(dumpTables(server.dataDir)).toEqual(before);
+});
+
+test('requests are limited per account, and per client address without a good token', async () => {
+  const server = await useServer({ env: { RATE_LIMIT_PER_MINUTE: '4' } });
+  const [busy, quiet] = [await server.signIn(), await server.signIn()];
+  const from = (address) => ({ token: 'forged', headers: { 'x-forwarded-for': address } });
+  for (let i = 0; i < 4; i++) {
+    expect(await outcome(busy.call('GET', '/firearms'))).toBe('200');
+    expect(await outcome(server.call('GET', '/firearms', from(`2001:db8::${i + 1}`)))).toBe('401 UNAUTHENTICATED');
+  }
+
+  expect(await busy.call('GET', '/purchases')).toMatchObject({
+    status: 429,
+    headers: { 'retry-after': expect.stringMatching(/^\d+$/) },
+  });
+  expect(await outcome(server.call('GET', '/nowhere', from('2001:db8::9')))).toBe('429 RATE_LIMITED');
+  expect(await outcome(server.call('GET', '/health', from('2001:db8:1::1')))).toBe('200');
+  expect(await outcome(quiet.call('GET', '/firearms'))).toBe('200');
+});

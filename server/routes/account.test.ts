@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+
+import Sqlite from 'better-sqlite3';
+import fc from 'fast-check';
+
+import { databaseFileIn } from '../store/dataFolder';
+import { dumpTables, foundOnDisk } from '../testing/inspect';
+import { addFirearm, addPurchase, firearmFields, pullAll } from '../testing/records';
+import { outcome, useServer } from '../testing/useServer';
+import { MINUTE } from '../time';
+
+let server, owner;
+
+const putProfile = (body, key?) => owner.call('PUT', '/profile', { body, key });
+
+beforeEach(async () => {
+  server = await useServer();
+  owner = await server.signIn();
+});
+
+describe('the profile', () => {
+  test('does not exist until it is given a name', async () => {
+    expect((await putProfile({ country: 'CZ' })).body.fields).toEqual({ displayName: 'Display name is required.' });
+    expect(await outcome(owner.call('GET', '/profile'))).toBe('404 NOT_FOUND');
+  });
+
+  test('keeps the fields that are left out, and ignores those that the server sets', async () => {
+    await putProfile({ displayName: ' Alex ', country: 'cz' });
+    expect((await owner.call('GET', '/profile')).body.appLock).toBe(false);
+    server.advanceClock(MINUTE);
+    await putProfile({ appLock: true, uid: 'x', email: 'x@example.com', createdAt: 'x' });
+    expect((await owner.call('GET', '/profile')).body).toEqual({
+      uid: owner.uid,
+      email: owner.email,
+      displayName: 'Alex',
+      country: 'CZ',
+      appLock: true,
+      createdAt: '2025-06-15T12:00:00.000Z',
+      updatedAt: '2025-06-15T12:01:00.000Z',
+    });
+  });
+
+  test('is not changed by a repeated write', async () => {
+    const key = randomUUID();
+    await putProfile({ displayName: 'First' }, key);
+    await putProfile({ displayName: 'Second' });
+    expect(await putProfile({ displayName: 'First' }, key)).toMatchObject({
+      status: 200,
+      body: { displayName: 'Second' },
+    });
+  });
+});
+
+describe('deleting the account', () => {
+  test('removes every row, tells its other phones, and lets the address start again', async () => {
+    const otherPhone = await server.signIn(owner.email);
+    await addPurchase(owner, (await addFirearm(owner)).id);
+    await owner.call('POST', '/auth/passkey/options', { body: { mode: 'register' } });
+    expect(await outcome(owner.call('DELETE', '/account'))).toBe('204');
+
+    expect(JSON.stringify(dumpTables(server.dataDir))).not.toContain(owner.uid);
+    expect(await outcome(otherPhone.call('GET', '/firearms'))).toBe('401 UNAUTHENTICATED');
+    const again = await server.signIn(owner.email);
+    expect(await outcome(server.call('POST', '/auth/refresh', { body: otherPhone }))).toBe('401 ACCOUNT_DELETED');
+    expect(again.uid).not.toBe(owner.uid);
+    expect((await pullAll(again, 'firearms')).items).toEqual([]);
+  });
+
+  test('refuses a write that was under way', async () => {
+    const deletion = outcome(owner.call('DELETE', '/account'));
+    const write = outcome(owner.call('POST', `/firearms/${randomUUID()}`, { body: firearmFields() }));
+    expect([await deletion, await write]).toEqual(['204', '401 UNAUTHENTICATED']);
+  });
+
+  test('waits for a running backup to let go of the log', async () => {
+    const { serialNumber } = await addFirearm(owner);
+    const reader = new Sqlite(databaseFileIn(server.dataDir), { readonly: true });
+    reader.exec('BEGIN; SELECT * FROM firearms');
+    const deletion = outcome(owner.call('DELETE', '/account'));
+    while ((await outcome(owner.call('GET', '/firearms'))) === '200') await new Promise(setImmediate);
+    reader.close();
+
+    expect(await deletion).toBe('204');
+    expect(foundOnDisk(server.dataDir, [serialNumber])).toEqual([]);
+  });
+
+  test('leaves no address, name or serial on disk after rows have grown, shrunk and moved between pages', async () => {
+    const sizes = fc.sample(fc.nat(500), { seed: 1, numRuns: 997 });
+    let draws = 0;
+    const notes = () => 'ž'.repeat(sizes[draws++ % sizes.length]);
+
+    async function useRegister(who) {
+      const secrets = [who.email, `Name ${randomUUID()}`];
+      await who.call('PUT', '/profile', { body: { displayName: secrets[1] } });
+      const firearms = [];
+      for (let i = 0; i < 20; i++) firearms.push(await addFirearm(who, { notes: notes() }));
+      for (const [i, { id, serialNumber }] of [...firearms, ...firearms].entries()) {
+        const body = firearmFields({ notes: notes() });
+        const { status } = await who.call(i % 7 ? 'PATCH' : 'DELETE', `/firearms/${id}`, { body });
+        secrets.push(serialNumber, ...(status === 200 ? [body.serialNumber] : []));
+      }
+      return secrets;
+    }
+
+    const owners = await Promise.all(Array.from({ length: 24 }, () => server.signIn()));
+    const secrets = await Promise.all(owners.map(useRegister));
+    const [stayer, ...leavers] = owners;
+    for (const leaver of leavers) await leaver.call('DELETE', '/account');
+
+    expect(foundOnDisk(server.dataDir, secrets.slice(1).flat())).toEqual([]);
+    const kept = (await pullAll(stayer, 'firearms')).items.flatMap((firearm) => firearm.serialNumber ?? []);
+    expect(foundOnDisk(server.dataDir, [stayer.email, ...kept])).toHaveLength(1 + 14);
+  });
+});
