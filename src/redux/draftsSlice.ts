@@ -1,0 +1,84 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { sessionClosed, sessionOpened } from './sessionSlice';
+
+export interface OpenScreen {
+  key: string;
+  name: string;
+  params?: object;
+}
+
+export interface Draft {
+  /** The record as it was when the form opened, which an edit is compared with. */
+  original: object;
+  values: object;
+}
+
+/** Where an owner was and what they had typed. It lives in memory only, and outlasts a lock or an expired session. */
+interface Workspace {
+  screens: OpenScreen[];
+  draftsByScreen: Record<string, Draft>;
+  /** A form with unsaved text was closed, because its record was deleted on another phone. */
+  hasOrphanedForm: boolean;
+}
+
+interface DraftsState {
+  uid: string | null;
+  byOwner: Record<string, Workspace>;
+}
+
+const initialState: DraftsState = { uid: null, byOwner: {} };
+
+const current = ({ uid, byOwner }: DraftsState): Workspace | undefined => (uid ? byOwner[uid] : undefined);
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    screensChanged(state, { payload: screens }: PayloadAction<OpenScreen[]>) {
+      const workspace = current(state);
+      if (!workspace) return;
+      workspace.screens = screens;
+      for (const key of Object.keys(workspace.draftsByScreen)) {
+        if (!screens.some((screen) => screen.key === key)) delete workspace.draftsByScreen[key];
+      }
+    },
+    draftChanged(state, { payload: { screenKey, draft } }: PayloadAction<{ screenKey: string; draft: Draft }>) {
+      const workspace = current(state);
+      if (workspace) workspace.draftsByScreen[screenKey] = draft;
+    },
+    /** Looks in every workspace, because a save can finish after its owner's session has expired. */
+    draftCleared(state, { payload: screenKey }: PayloadAction<string>) {
+      for (const workspace of Object.values(state.byOwner)) delete workspace.draftsByScreen[screenKey];
+    },
+    recordVanished(state, { payload: screenKey }: PayloadAction<string>) {
+      const workspace = current(state);
+      if (workspace?.draftsByScreen[screenKey]) workspace.hasOrphanedForm = true;
+    },
+    orphanedFormAcknowledged(state) {
+      const workspace = current(state);
+      if (workspace) workspace.hasOrphanedForm = false;
+    },
+    workspaceWiped(state, { payload: uid }: PayloadAction<string>) {
+      delete state.byOwner[uid];
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionOpened, (state, { payload: { uid } }) => {
+        state.uid = uid;
+        state.byOwner[uid] ??= { screens: [], draftsByScreen: {}, hasOrphanedForm: false };
+      })
+      .addCase(sessionClosed, (state) => {
+        state.uid = null;
+      }),
+  selectors: {
+    selectOpenScreens: (state) => current(state)?.screens,
+    selectDraft: (state, screenKey: string) => current(state)?.draftsByScreen[screenKey],
+    selectHasOrphanedForm: (state) => current(state)?.hasOrphanedForm ?? false,
+  },
+});
+
+export const { screensChanged, draftChanged, draftCleared, recordVanished, orphanedFormAcknowledged, workspaceWiped } =
+  draftsSlice.actions;
+export const { selectOpenScreens, selectDraft, selectHasOrphanedForm } = draftsSlice.selectors;

@@ -1,0 +1,42 @@
+import { ensureOwner } from '../utils/offline/owners';
+import { cameToForeground, wentToBackground } from './lockSlice';
+import { canLock, currentMoment } from './lock';
+import { readCredentials, startOwner } from './ownerLifecycle';
+import { launchFailed, sessionClosed } from './sessionSlice';
+import type { Thunk } from './store';
+
+/** A browser lets only one tab at a time hold the database file. */
+const isOpenElsewhere = (error: unknown): boolean => /NoModificationAllowedError|Access Handle/.test(String(error));
+
+export function launch(): Thunk {
+  return (dispatch, _, runtime) =>
+    runtime.accountChange.runExclusive(async () => {
+      if (runtime.active) return;
+      // Android reads a shared export after the sheet closes, so it is cleared now. That must not stop a launch.
+      runtime.device.exportFile.remove().catch(() => undefined);
+      try {
+        const database = await runtime.database();
+        const credentials = await readCredentials(runtime);
+        if (!credentials) return void dispatch(sessionClosed(null));
+        const hasPasscode = await canLock(runtime);
+        await database.write((sql) => ensureOwner(sql, credentials.uid, hasPasscode));
+        dispatch(startOwner(database, credentials, false));
+      } catch (error) {
+        dispatch(launchFailed(isOpenElsewhere(error) ? 'open-elsewhere' : 'storage'));
+      }
+    });
+}
+
+export function syncNow(): Thunk {
+  return async (_dispatch, _, runtime) => runtime.active?.sync.request();
+}
+
+/** `inactive` is not the background: iOS reports it during the unlock prompt and under Control Centre. */
+export function appStateChanged(state: string): Thunk<void> {
+  return (dispatch, _, runtime) => {
+    if (state === 'background') dispatch(wentToBackground(currentMoment(runtime)));
+    if (state !== 'active') return;
+    dispatch(cameToForeground(currentMoment(runtime)));
+    void dispatch(syncNow());
+  };
+}

@@ -1,0 +1,42 @@
+import type { UnlockSupport } from '../utils/device/types';
+import { saveProfile } from '../utils/offline/edits';
+import { storeAppLock } from '../utils/offline/owners';
+import { commit } from './edits';
+import { type Moment, unlocked } from './lockSlice';
+import type { Runtime } from './runtime';
+import type { Thunk } from './store';
+
+export type { UnlockSupport };
+
+export function currentMoment({ network: { clock } }: Runtime): Moment {
+  return { wall: clock.now(), monotonic: clock.monotonic() };
+}
+
+export async function canLock({ device }: Runtime): Promise<boolean> {
+  return (await device.unlock.support()) === 'ready';
+}
+
+export function readUnlockSupport(): Thunk<Promise<UnlockSupport>> {
+  return (_dispatch, _, { device }) => device.unlock.support();
+}
+
+export function unlock(): Thunk {
+  return async (dispatch, _, runtime) => {
+    if (!(await canLock(runtime))) return;
+    if (await runtime.device.unlock.prompt('Unlock your safe')) dispatch(unlocked(currentMoment(runtime)));
+  };
+}
+
+/** Sets this device's lock, and the value that a newly signed-in device starts with. */
+export function setAppLock(isOn: boolean): Thunk {
+  return async (dispatch, _, runtime) => {
+    if (!isOn && !(await runtime.device.unlock.prompt('Switch off app lock'))) return;
+    dispatch(unlocked(currentMoment(runtime)));
+    await dispatch(
+      commit(async (scope, stamp) => {
+        await storeAppLock(scope, isOn);
+        await saveProfile(scope, { appLock: isOn }, stamp);
+      }),
+    );
+  };
+}

@@ -1,0 +1,94 @@
+import type { Credentials, SessionEnd } from '../utils/api/session';
+import { Session } from '../utils/api/session';
+import type { Database } from '../utils/offline/database';
+import { Ledger } from '../utils/offline/ledger';
+import { wipeOwner } from '../utils/offline/owners';
+import { syncOnce } from '../utils/offline/sync';
+import { SyncLoop } from '../utils/offline/syncLoop';
+import { workspaceWiped } from './draftsSlice';
+import { ledgerChanged, ledgerQueries } from './ledgerQueries';
+import type { ActiveOwner, Runtime } from './runtime';
+import { sessionClosed, sessionOpened, type SignedOutReason } from './sessionSlice';
+import type { Thunk } from './store';
+import { recordsReceived, syncPhaseChanged } from './syncSlice';
+
+export function storeCredentials({ device }: Runtime, credentials: Credentials): Promise<void> {
+  return device.keychain.write('session', JSON.stringify(credentials));
+}
+
+export async function readCredentials({ device }: Runtime): Promise<Credentials | null> {
+  return JSON.parse((await device.keychain.read('session')) ?? 'null') as Credentials | null;
+}
+
+export function startOwner(database: Database, credentials: Credentials, isUnlocked: boolean): Thunk<void> {
+  return (dispatch, _, runtime) => {
+    const { network } = runtime;
+    const { uid, email } = credentials;
+    const onEnded = (reason: SessionEnd): void => {
+      const ending = reason === 'account-deleted' ? eraseOwner(reason, owner) : suspendOwner(reason, owner);
+      // Should this fail, the tokens are still there, so the next sync gets the same answer and comes back here.
+      dispatch(ending).catch(() => undefined);
+    };
+    const ledger = new Ledger(database, uid);
+    const session = new Session({
+      network,
+      credentials,
+      persist: (renewed) => storeCredentials(runtime, renewed),
+      onEnded,
+    });
+    const parts = {
+      ledger,
+      session,
+      clock: network.clock,
+      onChange: () => dispatch(ledgerChanged()),
+      onReceived: (recordCount: number) => dispatch(recordsReceived(recordCount)),
+    };
+    const sync = new SyncLoop({
+      clock: network.clock,
+      run: (isRetry) => syncOnce(parts, isRetry),
+      onPhase: (phase) => dispatch(syncPhaseChanged(phase)),
+    });
+    const owner: ActiveOwner = { email, ledger, session, sync };
+
+    runtime.active = owner;
+    dispatch(ledgerQueries.util.resetApiState());
+    dispatch(sessionOpened({ uid, email, isUnlocked }));
+    void sync.request();
+  };
+}
+
+/** After this, nothing that was under way for the owner can write to the device. */
+function stopOwner({ session, sync }: ActiveOwner, reason: SignedOutReason | null): Thunk {
+  return async (dispatch, _, runtime) => {
+    runtime.active = null;
+    dispatch(sessionClosed(reason));
+    dispatch(ledgerQueries.util.resetApiState());
+    await Promise.all([sync.stop(), session.close()]);
+    void session.revoke();
+    await runtime.device.keychain.remove('session');
+  };
+}
+
+/** Returns to Welcome and keeps the owner's records, queue and drafts, hidden, for when they sign in again. */
+export function suspendOwner(reason: SignedOutReason, only?: ActiveOwner): Thunk {
+  return (dispatch, _, runtime) => {
+    const owner = only ?? runtime.owner;
+    return runtime.accountChange.runExclusive(async () => {
+      if (runtime.active === owner) await dispatch(stopOwner(owner, reason));
+    });
+  };
+}
+
+/** Returns to Welcome and leaves nothing of the owner on the device. If the wipe fails, they stay signed in. */
+export function eraseOwner(reason: SignedOutReason | null, only?: ActiveOwner): Thunk {
+  return (dispatch, _, runtime) => {
+    const owner = only ?? runtime.owner;
+    return runtime.accountChange.runExclusive(async () => {
+      if (runtime.active !== owner) return;
+      await runtime.device.exportFile.remove();
+      await owner.ledger.write(({ sql, uid }) => wipeOwner(sql, uid));
+      dispatch(workspaceWiped(owner.ledger.uid));
+      await dispatch(stopOwner(owner, reason));
+    });
+  };
+}

@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** Why the owner is looking at Welcome, when they did not ask to be. */
+export type SignedOutReason = 'expired' | 'account-deleted' | 'add-passkey' | 'no-passcode';
+
+export type LaunchFault = 'open-elsewhere' | 'storage';
+
+export type SessionState =
+  | { status: 'starting' }
+  | { status: 'failed'; fault: LaunchFault }
+  | { status: 'signed-out'; reason: SignedOutReason | null }
+  | { status: 'signed-in'; uid: string; email: string };
+
+interface Opened {
+  uid: string;
+  email: string;
+  isUnlocked: boolean;
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { status: 'starting' } as SessionState,
+  reducers: {
+    launchFailed: (_, { payload: fault }: PayloadAction<LaunchFault>) => ({ status: 'failed' as const, fault }),
+    sessionOpened: (_, { payload: { uid, email } }: PayloadAction<Opened>) => ({
+      status: 'signed-in' as const,
+      uid,
+      email,
+    }),
+    sessionClosed: (_, { payload: reason }: PayloadAction<SignedOutReason | null>) => ({
+      status: 'signed-out' as const,
+      reason,
+    }),
+  },
+  selectors: {
+    selectSession: (session) => session,
+    selectEmail: (session) => (session.status === 'signed-in' ? session.email : ''),
+  },
+});
+
+export const { launchFailed, sessionOpened, sessionClosed } = sessionSlice.actions;
+export const { selectSession, selectEmail } = sessionSlice.selectors;

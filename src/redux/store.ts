@@ -1,0 +1,25 @@
+import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { draftsSlice } from './draftsSlice';
+import { ledgerQueries } from './ledgerQueries';
+import { lockSlice } from './lockSlice';
+import { Runtime, type Services } from './runtime';
+import { sessionSlice } from './sessionSlice';
+import { syncSlice } from './syncSlice';
+
+const reducer = combineSlices(sessionSlice, lockSlice, syncSlice, draftsSlice, ledgerQueries);
+
+export function createStore(services: Services) {
+  return configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: new Runtime(services) } }).concat(ledgerQueries.middleware),
+    // The default waits for an animation frame, which would add a frame to every read.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+    devTools: false,
+  });
+}
+
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ReturnType<typeof createStore>['dispatch'];
+export type Thunk<Result = Promise<void>> = ThunkAction<Result, AppState, Runtime, UnknownAction>;

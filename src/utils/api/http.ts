@@ -1,0 +1,96 @@
+import { z } from 'zod';
+
+import { ApiError, type Failure } from './failure';
+
+export interface Clock {
+  /** Wall time, which the owner can set. */
+  now(): number;
+  /** Never goes backwards, but stops while the phone sleeps. */
+  monotonic(): number;
+  /** Returns a function that cancels the callback. */
+  after(milliseconds: number, callback: () => void): () => void;
+}
+
+export interface Network {
+  apiUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  clock: Clock;
+}
+
+export interface Call<T> {
+  method: string;
+  path: string;
+  body?: object;
+  idempotencyKey?: string;
+  /** What a successful reply looks like. Without it, only a 204 is success. */
+  reply?: z.ZodType<T>;
+}
+
+interface Caller {
+  accessToken?: string;
+  signal?: AbortSignal;
+}
+
+interface RawReply {
+  status: number;
+  retryAfter: string | null;
+  json: unknown;
+}
+
+const TIMEOUT_MS = 10_000;
+
+const errorBody = z.object({
+  code: z.string().regex(/^[A-Z_]+$/),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+
+async function exchange({ apiUrl, fetch }: Network, call: Call<unknown>, caller: Caller): Promise<RawReply> {
+  const response = await fetch(apiUrl + call.path, {
+    method: call.method,
+    headers: {
+      ...(call.body && { 'Content-Type': 'application/json' }),
+      ...(call.idempotencyKey && { 'Idempotency-Key': call.idempotencyKey }),
+      ...(caller.accessToken && { Authorization: `Bearer ${caller.accessToken}` }),
+    },
+    body: call.body && JSON.stringify(call.body),
+    signal: caller.signal,
+  });
+  const json: unknown = await response.json().catch(() => undefined);
+  return { status: response.status, retryAfter: response.headers.get('Retry-After'), json };
+}
+
+/** Null when no whole reply came in time, or the caller stopped waiting for it. */
+async function exchangeInTime(network: Network, call: Call<unknown>, caller: Caller): Promise<RawReply | null> {
+  if (caller.signal?.aborted) return null;
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  // Raced as well as signalled, because not every fetch gives up on a body that has stalled.
+  const aborted = new Promise<null>((resolve) => controller.signal.addEventListener('abort', () => resolve(null)));
+  const cancelTimeout = network.clock.after(TIMEOUT_MS, abort);
+  caller.signal?.addEventListener('abort', abort);
+  const reply = exchange(network, call, { ...caller, signal: controller.signal }).catch(() => null);
+  const first = await Promise.race([reply, aborted]);
+  cancelTimeout();
+  caller.signal?.removeEventListener('abort', abort);
+  return controller.signal.aborted ? null : first;
+}
+
+function toFailure({ status, retryAfter, json }: RawReply): Failure {
+  const retryAfterMs = retryAfter && /^\d{1,6}$/.test(retryAfter) ? Number(retryAfter) * 1000 : undefined;
+  const error = errorBody.safeParse(json).data;
+  if (!error || status < 400 || status >= 500) return { kind: 'unreachable', retryAfterMs };
+  if (status === 429) return { kind: 'rate-limited', retryAfterMs };
+  if (status === 401) return { kind: 'unauthenticated', code: error.code };
+  return { kind: 'refused', code: error.code, message: Object.values(error.fields ?? {}).join(' ') || error.message };
+}
+
+/** Resolves with the API's own successful reply. Anything else rejects with an `ApiError`. */
+export async function send<T = void>(network: Network, call: Call<T>, caller: Caller = {}): Promise<T> {
+  const raw = await exchangeInTime(network, call, caller);
+  if (!raw) throw new ApiError({ kind: 'unreachable' });
+  if (!call.reply && raw.status === 204) return undefined as T;
+  const parsed = raw.status < 300 ? call.reply?.safeParse(raw.json) : undefined;
+  if (!parsed?.success) throw new ApiError(toFailure(raw));
+  return parsed.data;
+}

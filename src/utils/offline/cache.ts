@@ -1,0 +1,106 @@
+import type { ServerRecord } from '../api/calls';
+import type { Firearm, Purchase, RecordKind } from '../domain/records';
+import { searchKey } from '../domain/search';
+import type { Scope } from './ledger';
+import { addLostChange } from './lostChanges';
+import { entriesOfRecord, entriesUnderFirearm, type Entry, type RecordRef, removeEntries } from './outbox';
+
+interface RecordOfKind {
+  firearms: Firearm;
+  purchases: Purchase;
+}
+
+/** SQLite cannot fold accents, so a firearm is stored with the text that search looks in. */
+function withSearchText(record: ServerRecord): object {
+  if (!('model' in record)) return record;
+  return { ...record, searchText: `${searchKey(record.model)}\n${searchKey(record.serialNumber)}` };
+}
+
+export function parseRecord<T extends ServerRecord>(json: string): T {
+  const { searchText, ...record } = JSON.parse(json) as { searchText?: string };
+  return record as T;
+}
+
+async function readColumn(scope: Scope, { kind, id }: RecordRef, column: string): Promise<ServerRecord | null> {
+  const select = `SELECT ${column} AS json FROM ${kind} WHERE copy = ? AND id = ?`;
+  const row = await scope.sql.getFirstAsync<{ json: string | null }>(select, scope.copy, id);
+  return row?.json ? parseRecord(row.json) : null;
+}
+
+export function readServerRecord(scope: Scope, ref: RecordRef): Promise<ServerRecord | null> {
+  return readColumn(scope, ref, 'server');
+}
+
+/** The record as the owner sees it, or null when it is deleted or unknown. */
+export async function readShownRecord<Kind extends RecordKind>(
+  scope: Scope,
+  kind: Kind,
+  id: string,
+): Promise<RecordOfKind[Kind] | null> {
+  const record = await readColumn(scope, { kind, id }, 'shown');
+  return record && !record.deleted ? (record as RecordOfKind[Kind]) : null;
+}
+
+/** A delete marker replaces anything and is never replaced. Otherwise a lower version never replaces a higher one. */
+export async function storeServerRecords(scope: Scope, kind: RecordKind, records: ServerRecord[]): Promise<void> {
+  const { sql, copy } = scope;
+  await sql.runAsync(
+    `INSERT INTO ${kind} (copy, id, server) SELECT ?, value ->> 'id', value FROM json_each(?) WHERE true
+     ON CONFLICT (copy, id) DO UPDATE SET server = excluded.server
+     WHERE server IS NULL OR excluded.server ->> 'deleted' OR excluded.server ->> 'version' >= server ->> 'version'`,
+    copy,
+    JSON.stringify(records.map(withSearchText)),
+  );
+  const deletedFirearms = kind === 'firearms' ? records.filter(({ deleted }) => deleted).map(({ id }) => id) : [];
+  if (deletedFirearms.length === 0) return;
+  await sql.runAsync(
+    'DELETE FROM purchases WHERE copy = ? AND firearm_id IN (SELECT value FROM json_each(?))',
+    copy,
+    JSON.stringify(deletedFirearms),
+  );
+}
+
+function applyEntry(record: ServerRecord | null, entry: Entry, ownerUid: string): ServerRecord | null {
+  const { recordId: id, method, fields, savedAt } = entry;
+  // A refused delete leaves its record in view, to carry the flag.
+  if (method === 'DELETE') return entry.refusal ? record : { id, deleted: true };
+  const created = { id, ownerUid, version: 0, deleted: false, createdAt: savedAt };
+  return { ...(record ?? created), ...fields, updatedAt: savedAt } as ServerRecord;
+}
+
+async function storeEdited({ sql, copy }: Scope, { kind, id }: RecordRef, edited: ServerRecord | null): Promise<void> {
+  await sql.runAsync(
+    `INSERT INTO ${kind} (copy, id, edited) VALUES (?, ?, ?) ON CONFLICT (copy, id) DO UPDATE SET edited = excluded.edited`,
+    copy,
+    id,
+    edited && JSON.stringify(withSearchText(edited)),
+  );
+}
+
+/** Takes entries out of the queue unsent, and shows their records without them. */
+export async function dropEntries(scope: Scope, entries: Entry[]): Promise<void> {
+  await removeEntries(scope, entries);
+  for (const { kind, recordId: id } of entries) {
+    if (kind !== 'profile') await storeEdited(scope, { kind, id }, null);
+  }
+}
+
+/** Gives up on changes to a record that is gone. The owner is told, unless they deleted it themselves. */
+async function abandon(scope: Scope, entries: Entry[]): Promise<void> {
+  const ownDeletes = new Set(entries.filter(({ method }) => method === 'DELETE').map(({ recordId }) => recordId));
+  for (const entry of entries) {
+    if (!ownDeletes.has(entry.recordId) && !ownDeletes.has(entry.firearmId ?? '')) await addLostChange(scope, entry);
+  }
+  await dropEntries(scope, entries);
+}
+
+/** Restores the rule that a record shows as the server's copy with its queued changes on top. */
+export async function reconcile(scope: Scope, ref: RecordRef): Promise<void> {
+  const server = await readServerRecord(scope, ref);
+  const entries = await entriesOfRecord(scope, ref.id);
+  // A record that the server never had stays while its first entry can still create it, or delete it unseen.
+  const isGone = server ? server.deleted : entries[0] === undefined || entries[0].method === 'PATCH';
+  if (isGone) return abandon(scope, ref.kind === 'firearms' ? await entriesUnderFirearm(scope, ref.id) : entries);
+  const edited = entries.reduce((record, entry) => applyEntry(record, entry, scope.uid), server);
+  await storeEdited(scope, ref, entries.length > 0 ? edited : null);
+}

@@ -1,0 +1,68 @@
+import type { RecordKind } from '../domain/records';
+import type { FirearmFields, ProfileFields, PurchaseFields } from '../domain/schemas';
+import { firearmTitle, purchaseTitle } from '../domain/wording';
+import { readShownRecord, reconcile } from './cache';
+import type { Scope } from './ledger';
+import { entriesOfRecord, type NewEntry, PROFILE_ID, putEntry } from './outbox';
+import { storeLastCurrency } from './owners';
+import { mergeIntoRefused } from './refusals';
+
+export type Stamp = Pick<NewEntry, 'idempotencyKey' | 'savedAt'>;
+export type SaveOutcome = 'saved' | 'duplicate-serial' | 'gone';
+
+/** All of a new record's fields, or the changed ones of an existing record. */
+export type RecordEdit<Fields> =
+  { id: string; method: 'POST'; fields: Fields } | { id: string; method: 'PATCH'; fields: Partial<Fields> };
+
+async function enqueue(scope: Scope, entry: NewEntry): Promise<'saved'> {
+  await putEntry(scope, entry);
+  await mergeIntoRefused(scope, entry.recordId);
+  if (entry.kind !== 'profile') await reconcile(scope, { kind: entry.kind, id: entry.recordId });
+  return 'saved';
+}
+
+/** The fields that saving will send. Null when there is nothing to send; a refused change is sent again. */
+async function outgoing<Fields>(scope: Scope, { id, fields }: RecordEdit<Fields>): Promise<Partial<Fields> | null> {
+  const [first] = await entriesOfRecord(scope, id);
+  if (first?.refusal) return { ...first.fields, ...fields };
+  return Object.keys(fields as object).length > 0 ? fields : null;
+}
+
+async function isSerialTaken({ sql, copy }: Scope, serialNumber: string, exceptId: string): Promise<boolean> {
+  const select = 'SELECT 1 FROM firearms WHERE copy = ? AND serial_number = ? AND id != ?';
+  return (await sql.getFirstAsync(select, copy, serialNumber, exceptId)) !== null;
+}
+
+export async function saveFirearm(scope: Scope, edit: RecordEdit<FirearmFields>, stamp: Stamp): Promise<SaveOutcome> {
+  const { id, method, fields } = edit;
+  const firearm = edit.method === 'POST' ? edit.fields : await readShownRecord(scope, 'firearms', id);
+  if (!firearm) return 'gone';
+  const sent = await outgoing(scope, edit);
+  if (!sent) return 'saved';
+  if (sent.serialNumber && (await isSerialTaken(scope, sent.serialNumber, id))) return 'duplicate-serial';
+  const title = firearmTitle({ ...firearm, ...fields });
+  return enqueue(scope, { ...stamp, kind: 'firearms', recordId: id, firearmId: id, method, fields, title });
+}
+
+export async function savePurchase(scope: Scope, edit: RecordEdit<PurchaseFields>, stamp: Stamp): Promise<SaveOutcome> {
+  const { id, method, fields } = edit;
+  const purchase = edit.method === 'POST' ? edit.fields : await readShownRecord(scope, 'purchases', id);
+  const firearm = purchase && (await readShownRecord(scope, 'firearms', purchase.firearmId));
+  if (!firearm) return 'gone';
+  if (!(await outgoing(scope, edit))) return 'saved';
+  if (fields.currency) await storeLastCurrency(scope, fields.currency);
+  const title = purchaseTitle({ ...purchase, ...fields }, firearm);
+  return enqueue(scope, { ...stamp, kind: 'purchases', recordId: id, firearmId: firearm.id, method, fields, title });
+}
+
+export async function deleteRecord(scope: Scope, kind: RecordKind, id: string, stamp: Stamp): Promise<void> {
+  const record = await readShownRecord(scope, kind, id);
+  if (!record) return;
+  const firearmId = 'firearmId' in record ? record.firearmId : id;
+  await enqueue(scope, { ...stamp, kind, recordId: id, firearmId, method: 'DELETE', fields: {}, title: '' });
+}
+
+export async function saveProfile(scope: Scope, fields: Partial<ProfileFields>, stamp: Stamp): Promise<void> {
+  const entry = { kind: 'profile', recordId: PROFILE_ID, firearmId: null, method: 'PUT', title: '' } as const;
+  await enqueue(scope, { ...stamp, ...entry, fields });
+}

@@ -1,0 +1,63 @@
+import type { ChangeKind, LostChange } from '../domain/changes';
+import type { UserProfile } from '../domain/records';
+import type { ProfileFields } from '../domain/schemas';
+import type { Scope } from './ledger';
+import { readLostChanges } from './lostChanges';
+import { entriesOfRecord, PROFILE_ID, refusedEntries } from './outbox';
+import { type RecordView, toRecordView } from './views';
+
+export interface FlaggedRecord {
+  kind: ChangeKind;
+  recordId: string;
+  firearmId: string | null;
+}
+
+/** The state of an owner's whole safe on this device. */
+export interface Overview {
+  profile: RecordView<ProfileFields & Partial<UserProfile>> | null;
+  needsProfile: boolean;
+  /** The first pull has ended, so an empty list means an empty safe. */
+  isLoaded: boolean;
+  isLockOn: boolean;
+  lastCurrency: string | null;
+  unsentCount: number;
+  flagged: FlaggedRecord[];
+  lostChanges: LostChange[];
+}
+
+interface OwnerRow {
+  profile: string | null;
+  profile_missing: number;
+  app_lock: number | null;
+  last_currency: string | null;
+  is_loaded: number;
+  unsent_count: number;
+}
+
+async function profileWithEdits(scope: Scope, serverJson: string | null): Promise<Overview['profile']> {
+  const entries = await entriesOfRecord(scope, PROFILE_ID);
+  const layers = [JSON.parse(serverJson ?? '{}') as object, ...entries.map(({ fields }) => fields)];
+  const profile = Object.assign({ country: null, appLock: false }, ...layers) as ProfileFields;
+  return profile.displayName ? toRecordView(profile, entries) : null;
+}
+
+export async function readOverview(scope: Scope): Promise<Overview> {
+  const owner = (await scope.sql.getFirstAsync(
+    `SELECT profile, profile_missing, app_lock, last_currency,
+            (SELECT purchases_cursor IS NOT NULL FROM copies WHERE id = $copy) AS is_loaded,
+            (SELECT count(*) FROM outbox WHERE uid = $uid) AS unsent_count
+     FROM owners WHERE uid = $uid`,
+    { $uid: scope.uid, $copy: scope.copy },
+  )) as OwnerRow;
+  const profile = await profileWithEdits(scope, owner.profile);
+  return {
+    profile,
+    needsProfile: !profile && owner.profile_missing === 1,
+    isLoaded: owner.is_loaded === 1,
+    isLockOn: owner.app_lock === 1,
+    lastCurrency: owner.last_currency,
+    unsentCount: owner.unsent_count,
+    flagged: (await refusedEntries(scope)).map(({ kind, recordId, firearmId }) => ({ kind, recordId, firearmId })),
+    lostChanges: await readLostChanges(scope),
+  };
+}

@@ -1,0 +1,53 @@
+import { putProfile, writeRecord } from '../api/calls';
+import { failureOf } from '../api/failure';
+import type { Session } from '../api/session';
+import type { DeleteMarker, RecordKind } from '../domain/records';
+import { reconcile, storeServerRecords } from './cache';
+import type { Ledger, Scope } from './ledger';
+import { type Entry, markRefused, nextSendable, removeEntries } from './outbox';
+import { storeProfile } from './owners';
+import { mergeIntoRefused } from './refusals';
+
+/** What the server's answer means for the database. It runs as one transaction. */
+type Settlement = (scope: Scope) => Promise<unknown>;
+
+/** The entry is left for `reconcile`, which decides whether the owner has to be told that it was lost. */
+function gone(kind: RecordKind, id: string): Settlement {
+  const marker: DeleteMarker = { id, deleted: true };
+  return (scope) => storeServerRecords(scope, kind, [marker]);
+}
+
+async function accepted(session: Session, entry: Entry): Promise<Settlement> {
+  const { kind } = entry;
+  if (kind === 'profile') {
+    const profile = await session.call(putProfile(entry));
+    return (scope) => storeProfile(scope, profile).then(() => removeEntries(scope, [entry]));
+  }
+  const record = await session.call(writeRecord(entry));
+  if (!record) return gone(kind, entry.recordId);
+  return (scope) => storeServerRecords(scope, kind, [record]).then(() => removeEntries(scope, [entry]));
+}
+
+function refused(entry: Entry, error: unknown): Settlement {
+  const failure = failureOf(error);
+  if (failure?.kind !== 'refused') throw error;
+  const { code, message } = failure;
+  const isGone = code === 'DELETED' || (code === 'NOT_FOUND' && entry.method === 'DELETE');
+  if (isGone && entry.kind !== 'profile') return gone(entry.kind, entry.recordId);
+  return (scope) => markRefused(scope, entry, code, message).then(() => mergeIntoRefused(scope, entry.recordId));
+}
+
+/** Sends the queue in order. It stops, by rejecting, at the first entry that gets no answer. */
+export async function push(ledger: Ledger, session: Session, onChange: () => void): Promise<void> {
+  let next = await ledger.read((scope) => nextSendable(scope, 0));
+  while (next) {
+    const entry = next;
+    const settle = await accepted(session, entry).catch((error: unknown) => refused(entry, error));
+    next = await ledger.write(async (scope) => {
+      await settle(scope);
+      if (entry.kind !== 'profile') await reconcile(scope, { kind: entry.kind, id: entry.recordId });
+      return nextSendable(scope, entry.place);
+    });
+    onChange();
+  }
+}

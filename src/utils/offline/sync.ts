@@ -1,0 +1,52 @@
+import type { Clock } from '../api/http';
+import type { Session } from '../api/session';
+import type { Ledger } from './ledger';
+import { releaseFreedSerials } from './outbox';
+import { pullProfile, pullRecords } from './pull';
+import { push } from './push';
+
+export interface SyncParts {
+  ledger: Ledger;
+  session: Session;
+  clock: Clock;
+  /** What the owner sees has changed. */
+  onChange(): void;
+  /** A full pull has stored this many more records. */
+  onReceived(recordCount: number): void;
+}
+
+/** Screens re-read at most this often while a long queue drains, which leaves the database to the owner. */
+const REFRESH_INTERVAL_MS = 250;
+
+/** After a failure pages are smaller, so that a slow connection can finish one within the timeout. */
+const PAGE_SIZE = { usual: 1000, afterFailure: 100 };
+
+/** One round of sync: send the queue, then fetch what is new. Rejects when it should be tried again. */
+export async function syncOnce(parts: SyncParts, isRetry: boolean): Promise<void> {
+  const { ledger, session, clock, onReceived } = parts;
+  let isStale = false;
+  let refreshedAt = clock.monotonic();
+  const refresh = (): void => {
+    if (isStale) parts.onChange();
+    isStale = false;
+    refreshedAt = clock.monotonic();
+  };
+  const onChange = (): void => {
+    isStale = true;
+    if (clock.monotonic() - refreshedAt >= REFRESH_INTERVAL_MS) refresh();
+  };
+
+  try {
+    await push(ledger, session, onChange);
+    refresh();
+    if (await pullProfile(ledger, session)) parts.onChange();
+    const pageSize = isRetry ? PAGE_SIZE.afterFailure : PAGE_SIZE.usual;
+    await pullRecords(ledger, session, { pageSize, onChange, onReceived });
+    if (await ledger.write(releaseFreedSerials)) {
+      onChange();
+      await push(ledger, session, onChange);
+    }
+  } finally {
+    refresh();
+  }
+}

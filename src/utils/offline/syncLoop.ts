@@ -1,0 +1,74 @@
+import { retryAfterOf } from '../api/failure';
+import type { Clock } from '../api/http';
+
+export type SyncPhase = 'idle' | 'syncing' | 'waiting';
+
+interface SyncLoopOptions {
+  clock: Clock;
+  run(isRetry: boolean): Promise<void>;
+  onPhase(phase: SyncPhase): void;
+}
+
+const FIRST_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 15_000;
+
+/** Jittered, so that phones cut off together do not come back together. */
+function backoff(failures: number): number {
+  return Math.min(FIRST_BACKOFF_MS * 2 ** (failures - 1), MAX_BACKOFF_MS) * (0.5 + Math.random() / 2);
+}
+
+/** Runs one sync at a time, and tries again for ever after a failure. */
+export class SyncLoop {
+  private running: Promise<void> | null = null;
+  private isWanted = false;
+  private isStopped = false;
+  /** The server has said when to come back, and nothing may bring that forward. */
+  private isHeld = false;
+  private failures = 0;
+  private cancelRetry: (() => void) | null = null;
+
+  constructor(private readonly options: SyncLoopOptions) {}
+
+  /** Resolves when an attempt that began after this call has ended, well or not. Never rejects. */
+  async request(): Promise<void> {
+    if (this.isStopped || this.isHeld) return;
+    this.isWanted = true;
+    await (this.running ??= this.drive());
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    this.cancelRetry?.();
+    await this.running;
+  }
+
+  private async drive(): Promise<void> {
+    do {
+      this.isWanted = false;
+      await this.attempt();
+    } while (this.isWanted && !this.isStopped && !this.isHeld);
+    this.running = null;
+  }
+
+  private async attempt(): Promise<void> {
+    const { run, onPhase } = this.options;
+    this.cancelRetry?.();
+    onPhase('syncing');
+    try {
+      await run(this.failures > 0);
+      this.failures = 0;
+    } catch (error) {
+      this.failures += 1;
+      if (!this.isStopped) this.scheduleRetry(retryAfterOf(error));
+    }
+    onPhase(this.failures > 0 ? 'waiting' : 'idle');
+  }
+
+  private scheduleRetry(retryAfterMs: number | undefined): void {
+    this.isHeld = retryAfterMs !== undefined;
+    this.cancelRetry = this.options.clock.after(Math.max(retryAfterMs ?? 0, backoff(this.failures)), () => {
+      this.isHeld = false;
+      void this.request();
+    });
+  }
+}
