@@ -23,5 +23,5 @@ export function codeFailureMessage(error: unknown): string {
   const failure = failureOf(error);
   if (failure?.kind === 'unauthenticated') return CODE_INVALID_MESSAGE;
   if (failure?.kind === 'rate-limited') return `${CODE_INVALID_MESSAGE}. ${waitAdvice(failure.retryAfterMs)}`;
-  return failureMessage(error, 'Signing in could not be finished on this device. Ask for a new code and try again.');
+  return failureMessage(error, 'Signing in could not be finished on this device. Try again with a new code.');
 }

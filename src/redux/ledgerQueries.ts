@@ -3,7 +3,7 @@ import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/qu
 import type { Firearm, Purchase } from '../utils/domain/records';
 import type { FirearmStats } from '../utils/domain/stats';
 import type { Scope } from '../utils/offline/ledger';
-import { type Overview, readOverview } from '../utils/offline/overview';
+import { type FlaggedRecord, type Overview, readOverview } from '../utils/offline/overview';
 import {
   type FirearmCardView,
   LIST_START,
@@ -16,11 +16,12 @@ import {
   readPurchase,
   readStats,
   type RecordView,
+  type Refusal,
   type SafeFilter,
 } from '../utils/offline/views';
 import type { Runtime } from './runtime';
 
-export type { FirearmCardView, Listed, Overview, RecordView, SafeFilter };
+export type { FlaggedRecord, Listed, RecordView, Refusal };
 
 type ReadResult<T> = { data: T } | { error: string };
 

@@ -34,9 +34,10 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectSession: (session) => session,
+    selectSignedOutReason: (session) => (session.status === 'signed-out' ? session.reason : null),
     selectEmail: (session) => (session.status === 'signed-in' ? session.email : ''),
   },
 });
 
 export const { launchFailed, sessionOpened, sessionClosed } = sessionSlice.actions;
-export const { selectSession, selectEmail } = sessionSlice.selectors;
+export const { selectSession, selectSignedOutReason, selectEmail } = sessionSlice.selectors;

@@ -21,5 +21,6 @@ export function createStore(services: Services) {
 }
 
 export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = ReturnType<typeof createStore>['dispatch'];
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore['dispatch'];
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, AppState, Runtime, UnknownAction>;

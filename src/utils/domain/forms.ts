@@ -1,7 +1,7 @@
-import type { AmmoMaker, BulletType, FirearmMaker } from './catalog';
+import { type AmmoMaker, type BulletType, type FirearmMaker, isSameCaliber } from './catalog';
 import { COUNTRIES, findCountry } from './countries';
 import { CURRENCIES, findCurrency } from './currencies';
-import type { Day } from './dates';
+import { type Day, formatDay } from './dates';
 import { formatAmount, parsePrice } from './money';
 import { parseNumber } from './numerals';
 import {
@@ -98,6 +98,16 @@ export function readPurchaseForm(values: PurchaseValues, today: Day, savedDay?: 
   );
   if (price.ok || !findCurrency(currency)) return checked;
   return { ok: false, fields: { ...(checked.ok ? {} : checked.fields), pricePerBoxMinor: price.message } };
+}
+
+export function caliberWarning(typed: string, firearm: FirearmFields): string | null {
+  return typed.trim() === '' || isSameCaliber(typed, firearm.caliber) ? null : 'Caliber differs from this firearm';
+}
+
+export function purchaseDateWarning(day: Day, { acquiredOn }: FirearmFields): string | null {
+  return day === '' || day >= acquiredOn
+    ? null
+    : `This is before the firearm was acquired, on ${formatDay(acquiredOn)}.`;
 }
 
 export interface LiveTotal {

@@ -18,6 +18,7 @@ export interface Overview {
   needsProfile: boolean;
   /** The first pull has ended, so an empty list means an empty safe. */
   isLoaded: boolean;
+  hasFirearms: boolean;
   isLockOn: boolean;
   lastCurrency: string | null;
   unsentCount: number;
@@ -31,6 +32,7 @@ interface OwnerRow {
   app_lock: number | null;
   last_currency: string | null;
   is_loaded: number;
+  has_firearms: number;
   unsent_count: number;
 }
 
@@ -45,6 +47,7 @@ export async function readOverview(scope: Scope): Promise<Overview> {
   const owner = (await scope.sql.getFirstAsync(
     `SELECT profile, profile_missing, app_lock, last_currency,
             (SELECT purchases_cursor IS NOT NULL FROM copies WHERE id = $copy) AS is_loaded,
+            EXISTS (SELECT 1 FROM firearms WHERE copy = $copy AND day IS NOT NULL) AS has_firearms,
             (SELECT count(*) FROM outbox WHERE uid = $uid) AS unsent_count
      FROM owners WHERE uid = $uid`,
     { $uid: scope.uid, $copy: scope.copy },
@@ -54,6 +57,7 @@ export async function readOverview(scope: Scope): Promise<Overview> {
     profile,
     needsProfile: !profile && owner.profile_missing === 1,
     isLoaded: owner.is_loaded === 1,
+    hasFirearms: owner.has_firearms === 1,
     isLockOn: owner.app_lock === 1,
     lastCurrency: owner.last_currency,
     unsentCount: owner.unsent_count,

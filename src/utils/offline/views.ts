@@ -28,6 +28,7 @@ export interface SafeFilter {
 }
 
 export interface Refusal {
+  recordId: string;
   reason: string;
   /** The server has never had this record, so discarding the change removes it. */
   isNewRecord: boolean;
@@ -100,7 +101,8 @@ export async function readStats({ sql, copy }: Scope, firearmId: string): Promis
 
 export function toRecordView<T>(record: T, [first]: Entry[]): RecordView<T> {
   if (!first?.refusal) return { record, syncState: first ? 'pending' : 'synced', refusal: null };
-  return { record, syncState: 'flagged', refusal: { reason: first.refusal, isNewRecord: first.method === 'POST' } };
+  const refusal = { recordId: first.recordId, reason: first.refusal, isNewRecord: first.method === 'POST' };
+  return { record, syncState: 'flagged', refusal };
 }
 
 async function readRecordView<T>(scope: Scope, kind: RecordKind, id: string): Promise<RecordView<T> | null> {

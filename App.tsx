@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { paperTheme } from './src/component/theme';
+import { Root } from './src/navigation/Root';
+import type { Services } from './src/redux/runtime';
+import { createStore } from './src/redux/store';
+import type { Clock } from './src/utils/api/http';
+import { device } from './src/utils/device';
+import { apiUrl } from './src/utils/device/apiUrl';
+import { openDatabase } from './src/utils/offline/openDatabase';
+
+const clock: Clock = {
+  now: () => Date.now(),
+  monotonic: () => performance.now(),
+  after(milliseconds, callback) {
+    const timer = setTimeout(callback, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};
+
+function platformServices(): Services {
+  return {
+    device,
+    network: { apiUrl: apiUrl(), fetch: (url, init) => fetch(url, init), clock },
+    openDatabase: () => openDatabase(device),
+  };
+}
+
+export function App({ services }: { services?: Services }): ReactElement {
+  const [store] = useState(() => createStore(services ?? platformServices()));
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar barStyle="light-content" />
+          <Root />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import dial from '../../assets/dial.png';
+import { colors, shared, space } from './theme';
+
+interface Props {
+  title: string;
+  text: string;
+  children?: ReactNode;
+}
+
+export function Dial(): ReactElement {
+  return <Image source={dial} style={styles.dial} aria-hidden />;
+}
+
+/** The closed safe, seen from outside: for screens that come before any record is shown. */
+export function DoorScreen({ title, text, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[styles.door, { paddingTop: top, paddingBottom: bottom }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.statement}>
+          <Dial />
+          <Text role="heading" variant="headlineMedium" style={[styles.title, shared.strong]}>
+            {title}
+          </Text>
+          <Text variant="bodyLarge" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+        <View style={styles.actions}>{children}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  door: { flex: 1, backgroundColor: colors.graphite },
+  content: { flexGrow: 1, gap: space.xl, padding: space.xl },
+  statement: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.l },
+  dial: { width: 144, height: 144 },
+  title: { color: colors.onGraphite, textAlign: 'center' },
+  text: { color: colors.onGraphiteMuted, textAlign: 'center' },
+  actions: { gap: space.m },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { Suggestion } from '../utils/domain/suggestions';
+import { Chip } from './Chip';
+import { TextField, type TextFieldProps } from './TextField';
+import { space } from './theme';
+
+interface Props extends TextFieldProps {
+  suggest(typed: string): Suggestion[];
+}
+
+/** The suggestions stay on one line, so they fit above the keyboard and the form does not jump as they narrow. */
+export function SuggestField({ suggest, ...field }: Props): ReactElement {
+  const suggestions = suggest(field.value);
+  return (
+    <TextField {...field}>
+      {suggestions.length > 0 && (
+        <ScrollView
+          // A new list starts at its best match.
+          key={suggestions[0]?.value}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.strip}
+          contentContainerStyle={styles.suggestions}
+        >
+          {suggestions.map(({ label, value }) => (
+            <Chip key={value} label={label} onPress={() => field.onChange(value)} />
+          ))}
+        </ScrollView>
+      )}
+    </TextField>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.l },
+  suggestions: { gap: space.s, paddingHorizontal: space.l },
+});

@@ -1,0 +1,52 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useState } from 'react';
+
+import { screensChanged, selectOpenScreens } from '../redux/draftsSlice';
+import { useAppDispatch, useAppStore } from '../redux/hooks';
+import { FirearmDetailScreen } from '../screens/FirearmDetailScreen';
+import { FirearmFormScreen } from '../screens/FirearmFormScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { PurchaseFormScreen } from '../screens/PurchaseFormScreen';
+import { SafeScreen } from '../screens/SafeScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { OwnerRoutes } from './routes';
+import { FIXED_TITLE, SCREEN_OPTIONS } from './stackOptions';
+
+const Stack = createNativeStackNavigator<OwnerRoutes>();
+
+/** Locking or an expired session unmounts this, so it reopens on the screens that the owner had open. */
+export function OwnerNavigator({ needsProfile }: { needsProfile: boolean }): ReactElement {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const container = useNavigationContainerRef();
+  const [routes = []] = useState(() => selectOpenScreens(store.getState()));
+  const rememberScreens = (): void => {
+    const open = container.getRootState()?.routes;
+    if (open) dispatch(screensChanged(open.map(({ key, name, params }) => ({ key, name, params }))));
+  };
+
+  return (
+    <NavigationContainer
+      ref={container}
+      documentTitle={FIXED_TITLE}
+      initialState={routes.length > 0 ? { routes, index: routes.length - 1 } : undefined}
+      onReady={rememberScreens}
+      onStateChange={rememberScreens}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {needsProfile ? (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        ) : (
+          <>
+            <Stack.Screen name="Safe" component={SafeScreen} />
+            <Stack.Screen name="FirearmDetail" component={FirearmDetailScreen} />
+            <Stack.Screen name="FirearmForm" component={FirearmFormScreen} />
+            <Stack.Screen name="PurchaseForm" component={PurchaseFormScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { CodeScreen } from '../screens/CodeScreen';
+import { EmailScreen } from '../screens/EmailScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import type { SignInRoutes } from './routes';
+import { FIXED_TITLE, SCREEN_OPTIONS } from './stackOptions';
+
+const Stack = createNativeStackNavigator<SignInRoutes>();
+
+export function SignInNavigator(): ReactElement {
+  return (
+    <NavigationContainer documentTitle={FIXED_TITLE}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Email" component={EmailScreen} />
+        <Stack.Screen name="Code" component={CodeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,19 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignInRoutes = {
+  Welcome: undefined;
+  Email: { isNewAccount: boolean };
+  Code: { email: string };
+};
+
+export type OwnerRoutes = {
+  ProfileSetup: undefined;
+  Safe: undefined;
+  FirearmDetail: { firearmId: string };
+  FirearmForm: { firearmId?: string };
+  PurchaseForm: { firearmId: string; purchaseId?: string };
+  Settings: undefined;
+};
+
+export type SignInScreenProps<Name extends keyof SignInRoutes> = NativeStackScreenProps<SignInRoutes, Name>;
+export type OwnerScreenProps<Name extends keyof OwnerRoutes> = NativeStackScreenProps<OwnerRoutes, Name>;

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../component/Button';
+import { DoorScreen } from '../component/DoorScreen';
+import type { LaunchFault } from '../redux/sessionSlice';
+
+interface Props {
+  fault: LaunchFault;
+  onRetry(): void;
+}
+
+export function LaunchFailedScreen({ fault, onRetry }: Props): ReactElement {
+  if (fault === 'open-elsewhere') {
+    return <DoorScreen title="Open in another tab" text="Close the other tab, then reload this one." />;
+  }
+  return (
+    <DoorScreen title="The safe did not open" text="This device’s storage could not be read. Nothing has been removed.">
+      <Button label="Try again" onPress={onRetry} />
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '../component/Button';
+import { DoorScreen } from '../component/DoorScreen';
+import { Banner } from '../component/Message';
+import { useAppDispatch } from '../redux/hooks';
+import { unlock } from '../redux/lock';
+import { suspendOwner } from '../redux/ownerLifecycle';
+import { useAction } from './parts/useAction';
+import { useUnlockSupport } from './parts/useUnlockSupport';
+
+export function LockScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const support = useUnlockSupport();
+  const { run, isBusy, error } = useAction('That did not work. Try again.');
+  const prompt = (): Promise<void> => run(() => dispatch(unlock()));
+
+  // Once only: the prompt itself takes the app out of the foreground, so asking on each return would never end.
+  const promptOnLock = useEffectEvent(prompt);
+  useEffect(() => {
+    Keyboard.dismiss();
+    void promptOnLock();
+  }, []);
+
+  if (support !== null && support !== 'ready') {
+    return (
+      <DoorScreen
+        title="Locked"
+        text="This device no longer has a passcode. Sign in again to open your safe; app lock will be switched off here."
+      >
+        <Banner tone="error" text={error} />
+        <Button label="Sign in" onPress={() => run(() => dispatch(suspendOwner('no-passcode')))} />
+      </DoorScreen>
+    );
+  }
+  return (
+    <DoorScreen title="Locked" text="Unlock with your face, fingerprint or device passcode.">
+      <Banner tone="error" text={error} />
+      <Button label="Unlock" icon="lock-open-outline" isBusy={isBusy} onPress={prompt} />
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldValues, type Path, type RefCallBack, useController } from 'react-hook-form';
+
+interface Bound<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  error: string | undefined;
+  ref: RefCallBack;
+}
+
+interface Props<Values extends FieldValues, Name extends Path<Values>, Fields> {
+  control: Control<Values, unknown, Fields>;
+  name: Name;
+  /** Fields whose errors can change with this one's value. */
+  affects?: Path<Values>;
+  children(field: Bound<Values[Name]>): ReactElement;
+}
+
+/** Joins one of the store-free fields to a form. */
+export function Field<Values extends FieldValues, Name extends Path<Values>, Fields>(
+  props: Props<Values, Name, Fields>,
+): ReactElement {
+  const { control, name, affects, children } = props;
+  const { field, fieldState } = useController({ control, name, rules: { deps: affects } });
+  return children({ value: field.value, onChange: field.onChange, error: fieldState.error?.message, ref: field.ref });
+}

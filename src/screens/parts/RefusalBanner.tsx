@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../component/Button';
+import { Banner } from '../../component/Message';
+import { Hint } from '../../component/Section';
+import { discardChange } from '../../redux/edits';
+import { useAppDispatch } from '../../redux/hooks';
+import type { Refusal } from '../../redux/ledgerQueries';
+import { count } from '../../utils/domain/wording';
+import { ConfirmedAction } from './ConfirmedAction';
+
+interface Props {
+  refusal: Refusal | null | undefined;
+  /** The purchases that go with the record if it is removed. */
+  purchaseCount?: number;
+  onDiscarded?(): void;
+}
+
+function consequence({ isNewRecord }: Refusal, purchaseCount: number): string {
+  if (!isNewRecord) return 'The record goes back to how it was last synced.';
+  const purchases = purchaseCount > 0 ? ` ${count(purchaseCount, 'purchase')} will also be removed.` : '';
+  return `This record was never synced, so it will be removed.${purchases}`;
+}
+
+export function RefusalBanner({ refusal, purchaseCount = 0, onDiscarded }: Props): ReactElement | null {
+  const dispatch = useAppDispatch();
+  if (!refusal) return null;
+  return (
+    <Banner tone="error" text={refusal.reason}>
+      <Hint>This change is not synced. Correct it and save, or discard it.</Hint>
+      <ConfirmedAction
+        title="Discard this change?"
+        text={consequence(refusal, purchaseCount)}
+        confirmLabel="Discard"
+        perform={() => dispatch(discardChange(refusal.recordId)).then(onDiscarded)}
+      >
+        {(ask) => <Button label="Discard change" tone="outlined" onPress={ask} />}
+      </ConfirmedAction>
+    </Banner>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { type DefaultValues, type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
+
+import { draftChanged, draftCleared, selectDraft } from '../../redux/draftsSlice';
+import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import type { Checked } from '../../utils/domain/schemas';
+
+type TypedValues = Record<string, string>;
+
+interface Options<Original, Values, Fields> {
+  /** What the form opens with. Later changes to it are ignored: an edit is compared with what the owner saw. */
+  original: Original;
+  toValues(original: Original): Values;
+  read(values: Values, original: Original): Checked<Fields>;
+}
+
+export interface DraftForm<Original, Values extends TypedValues, Fields> extends UseFormReturn<
+  Values,
+  unknown,
+  Fields
+> {
+  original: Original;
+  clearDraft(): void;
+}
+
+/** A form whose typed text is mirrored to the store, and so outlasts a lock or an expired session. */
+export function useDraftForm<Original extends object, Values extends TypedValues, Fields>(
+  options: Options<Original, Values, Fields>,
+): DraftForm<Original, Values, Fields> {
+  const { toValues, read } = options;
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { key: screenKey } = useRoute();
+  const [opened] = useState(() => {
+    const draft = selectDraft(store.getState(), screenKey);
+    const original = (draft?.original ?? options.original) as Original;
+    const untouched = toValues(original);
+    return { original, untouched, values: draft?.values ?? untouched };
+  });
+  const { original, untouched } = opened;
+
+  const form = useForm<Values, unknown, Fields>({
+    defaultValues: opened.values as DefaultValues<Values>,
+    resolver: (values) => {
+      const checked = read(values, original);
+      if (checked.ok) return { values: checked.value, errors: {} };
+      const errors = Object.entries(checked.fields).map(([name, message]) => [name, { type: 'validate', message }]);
+      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
+    },
+  });
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          const draft = { original, values: { ...values } };
+          dispatch(shallowEqual(values, untouched) ? draftCleared(screenKey) : draftChanged({ screenKey, draft }));
+        },
+      }),
+    [subscribe, dispatch, screenKey, original, untouched],
+  );
+
+  return { ...form, original, clearDraft: () => dispatch(draftCleared(screenKey)) };
+}

@@ -1,0 +1,9 @@
+import { readToday } from '../../redux/edits';
+import { useAppDispatch } from '../../redux/hooks';
+import type { Day } from '../../utils/domain/dates';
+
+/** A function, not a value, because a form can stay open past midnight. */
+export function useToday(): () => Day {
+  const dispatch = useAppDispatch();
+  return () => dispatch(readToday());
+}

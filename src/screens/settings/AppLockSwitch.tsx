@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Message } from '../../component/Message';
+import { Hint } from '../../component/Section';
+import { SwitchRow } from '../../component/SwitchRow';
+import { useAppDispatch } from '../../redux/hooks';
+import { setAppLock, type UnlockSupport } from '../../redux/lock';
+import { NOT_STORED, useAction } from '../parts/useAction';
+import { useUnlockSupport } from '../parts/useUnlockSupport';
+
+const EXPLANATIONS: Record<UnlockSupport, string> = {
+  ready: 'Asks for biometrics or the device passcode on every open, and after 5 minutes in the background.',
+  'no-passcode': 'App lock needs a device passcode. Set one in the device’s settings first.',
+  unavailable: 'App lock is unavailable in a browser.',
+};
+
+export function AppLockSwitch({ isOn }: { isOn: boolean }): ReactElement {
+  const dispatch = useAppDispatch();
+  const support = useUnlockSupport();
+  const { run, error } = useAction(NOT_STORED);
+  return (
+    <View>
+      <SwitchRow
+        label="App lock"
+        isOn={isOn}
+        isDisabled={support !== 'ready'}
+        onChange={(wanted) => run(() => dispatch(setAppLock(wanted)))}
+      />
+      {support && <Hint>{EXPLANATIONS[support]}</Hint>}
+      <Message tone="error" text={error} />
+    </View>
+  );
+}

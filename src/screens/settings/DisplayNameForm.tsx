@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '../../component/Button';
+import { Message } from '../../component/Message';
+import { TextField } from '../../component/TextField';
+import { saveProfile } from '../../redux/edits';
+import { useAppDispatch } from '../../redux/hooks';
+import { readProfileForm, toProfileValues } from '../../utils/domain/forms';
+import { Field } from '../parts/Field';
+import { NOT_STORED, useAction } from '../parts/useAction';
+import { useDraftForm } from '../parts/useDraftForm';
+
+export function DisplayNameForm({ displayName }: { displayName: string }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { control, handleSubmit, setValue, clearDraft } = useDraftForm({
+    original: { displayName },
+    toValues: toProfileValues,
+    read: readProfileForm,
+  });
+  const isChanged = useWatch({ control, name: 'displayName' }) !== displayName;
+  const saving = useAction(NOT_STORED);
+  const submit = handleSubmit(async (fields) => {
+    await dispatch(saveProfile({ displayName: fields.displayName }));
+    setValue('displayName', fields.displayName);
+    clearDraft();
+  });
+  const save = (): Promise<void> => saving.run(submit);
+
+  return (
+    <>
+      <Field control={control} name="displayName">
+        {(field) => <TextField {...field} label="Display name" kind="name" onSubmit={isChanged ? save : undefined} />}
+      </Field>
+      <Message tone="error" text={saving.error} />
+      {isChanged && <Button label="Save" isBusy={saving.isBusy} onPress={save} />}
+    </>
+  );
+}

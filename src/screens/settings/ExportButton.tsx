@@ -1,0 +1,29 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../component/Button';
+import { Message } from '../../component/Message';
+import { Hint } from '../../component/Section';
+import { exportData } from '../../redux/account';
+import { useAppDispatch } from '../../redux/hooks';
+import { useAction } from '../parts/useAction';
+
+export function ExportButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [percent, setPercent] = useState(0);
+  const [isIncomplete, setIncomplete] = useState(false);
+  const { run, isBusy, error } = useAction('The file could not be made or shared. Free some storage and try again.');
+  const start = async (): Promise<void> => {
+    setPercent(0);
+    setIncomplete(!(await dispatch(exportData((fraction) => setPercent(Math.floor(fraction * 20) * 5)))));
+  };
+
+  return (
+    <>
+      <Button label="Export my data" icon="export-variant" tone="outlined" isBusy={isBusy} onPress={() => run(start)} />
+      <Hint>
+        {isBusy ? `Preparing the file… ${percent}%` : 'The file holds full serial numbers and is not encrypted.'}
+      </Hint>
+      <Message tone="error" text={isIncomplete ? 'Your safe is still loading. Export it once it has loaded.' : error} />
+    </>
+  );
+}
