@@ -6,8 +6,15 @@ module.exports = defineConfig([
   expo,
   // `fc.assert` and `moment.utc` are how those libraries are meant to be used.
   { rules: { 'import/no-named-as-default-member': 'off' } },
-  // There is no React here, so a function named `use…` is not a hook.
-  { files: ['{server,bench,scripts,test/browser}/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    // This code runs in Node, with no React and no bundler.
+    files: ['{server,bench,scripts,test/browser}/**'],
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
+    },
+  },
   {
     files: ['**/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly', __filename: 'readonly' } },
