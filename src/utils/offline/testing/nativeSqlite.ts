@@ -1,0 +1,72 @@
+// expo-sqlite's native module over better-sqlite3, so that the library's own JavaScript and the real SQL both run.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+const connections = new Map<string, Sqlite.Database>();
+
+export const sqlite = {
+  directory: mkdtempSync(join(tmpdir(), 'register-phone-')),
+  /** Runs before each statement. It can throw, as a full or failing disk would. */
+  beforeStatement: (_sql: string, _path: string): void => {},
+  /** Ends a file's connection as the death of the app would: an open transaction is lost. */
+  crash(path: string) {
+    connections.get(path)?.close();
+    connections.delete(path);
+  },
+};
+
+class NativeStatement {
+  prepared!: Sqlite.Statement;
+  rows: unknown[] = [];
+
+  async runAsync({ path }: NativeDatabase, bound: Record<string, unknown>, _blobs: unknown, isPositional: boolean) {
+    sqlite.beforeStatement(this.prepared.source, path);
+    const named = Object.fromEntries(Object.entries(bound).map(([name, value]) => [name.slice(1), value]));
+    const params = isPositional ? Object.values(bound) : named;
+    if (!this.prepared.reader) return { ...this.prepared.run(params), firstRowValues: [] };
+    this.rows = this.prepared.raw().all(params);
+    return { changes: 0, firstRowValues: this.rows.shift() ?? [] };
+  }
+  getAllAsync = async () => this.rows.splice(0);
+  stepAsync = async () => this.rows.shift();
+  getColumnNamesAsync = async () => this.prepared.columns().map(({ name }) => name);
+  finalizeAsync = async () => {};
+}
+
+class NativeDatabase {
+  connection!: Sqlite.Database;
+  constructor(readonly path: string) {}
+
+  async initAsync() {
+    this.connection = connections.get(this.path) ?? new Sqlite(this.path);
+    connections.set(this.path, this.connection);
+  }
+  async execAsync(sql: string) {
+    sqlite.beforeStatement(sql, this.path);
+    this.connection.exec(sql);
+  }
+  async prepareAsync(statement: NativeStatement, sql: string) {
+    statement.prepared = this.connection.prepare(sql);
+  }
+  isInTransactionAsync = async () => this.connection.inTransaction;
+  closeAsync = async () => sqlite.crash(this.path);
+}
+
+export const ExpoSQLite = {
+  NativeDatabase,
+  NativeStatement,
+  defaultDatabaseDirectory: sqlite.directory,
+  ensureDatabasePathExistsAsync: async () => {},
+  async deleteDatabaseAsync(path: string) {
+    if (connections.has(path)) throw new Error(`Unable to delete the database '${path}' that is currently open.`);
+    rmSync(path);
+  },
+};
+
+export function removeDatabases() {
+  for (const path of connections.keys()) sqlite.crash(path);
+  rmSync(sqlite.directory, { recursive: true });
+}
