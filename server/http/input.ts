@@ -19,7 +19,7 @@ export function acceptOnlyJson(api: FastifyInstance): void {
   api.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (request, body, done) => {
     if (body.length === 0) return done(null);
     if (request.mediaType !== 'application/json' || !isUtf8(body)) return done(notJson());
-    parseJson(request, body.toString(), done);
+    return parseJson(request, body.toString(), done);
   });
 }
 

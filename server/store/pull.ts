@@ -20,11 +20,12 @@ export function createPull(db: Database, kind: RecordKind): Pull {
     'SELECT cursor_epoch AS epoch, version AS latest FROM accounts WHERE uid = ?',
   );
   const selectAny = db.prepare<[string, number]>(`SELECT 1 FROM ${kind} WHERE uid = ? AND version > ?`).pluck();
-  // As a blob the items reach the socket without becoming a JavaScript string.
+  // As a blob the items reach the socket without becoming a JavaScript string. A bare `LIMIT ?` would make
+  // SQLite compile the statement again on every call.
   const selectPage = db.prepare<[string, number, number], { items: Buffer | null; last: number }>(`
     SELECT CAST(group_concat(item) AS BLOB) AS items, max(version) AS last FROM (
       SELECT version, coalesce(json, '{"id":"' || id || '","deleted":true}') AS item
-      FROM ${kind} WHERE uid = ? AND version > ? ORDER BY version LIMIT ?
+      FROM ${kind} WHERE uid = ? AND version > ? ORDER BY version LIMIT CAST(? AS INTEGER)
     )`);
 
   return async (uid, since, limit) => {
