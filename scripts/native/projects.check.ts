@@ -7,14 +7,13 @@ import { DEFAULT_SETTINGS, ROOT } from '../expo';
 import { digestFiles, listFiles } from '../files';
 import { generateProjects, PLATFORMS } from './projects';
 
-const BUILD_PRODUCTS = /\/(build|Pods|\.gradle|\.kotlin|\.cxx|\.idea|xcuserdata)\/|\.xcworkspace\/|local|\.DS_Store/;
+/** What local builds and editors leave in the native folders. */
+const UNTRACKED =
+  /\/(build|Pods|xcuserdata|\.gradle|\.kotlin|\.cxx|\.idea|local\.properties|\.DS_Store)(\/|$)|\.xcworkspace/;
 
 function digestProjects(root: string): Record<string, string> {
-  const files = PLATFORMS.flatMap((platform) => listFiles(root, platform));
-  return digestFiles(
-    root,
-    files.filter((file) => !BUILD_PRODUCTS.test(file)),
-  );
+  const files = PLATFORMS.flatMap((platform) => listFiles(root, platform)).filter((file) => !UNTRACKED.test(file));
+  return digestFiles(root, files);
 }
 
 const read = (file: string, root = ROOT) => readFileSync(join(root, file), 'utf8');

@@ -8,16 +8,10 @@ export const PLATFORMS = ['android', 'ios'] as const;
 
 const SOURCES = ['package.json', 'app.config.ts', 'assets', 'plugins', 'src/utils/device/apiSetting.ts'];
 
-/** A folder that is removed when this process ends. */
-export function temporaryFolder(): string {
-  const folder = mkdtempSync(join(tmpdir(), 'register-'));
-  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
-
 /** Returns a folder with fresh android/ and ios/. Prebuild works on a copy because it also rewrites package.json. */
 export function generateProjects(settings: Settings): string {
-  const folder = temporaryFolder();
+  const folder = mkdtempSync(join(tmpdir(), 'register-'));
+  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
   for (const source of SOURCES) cpSync(join(ROOT, source), join(folder, source), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
   // Where sharp happens to be installed, Expo would resize the icons with it, to other bytes.
