@@ -27,7 +27,10 @@ export function Chip({ label, onPress, isChosen }: Props): ReactElement {
     >
       <View style={styles.content}>
         {isChosen && <Icon name="check" color={colors.brass} size={18} />}
-        <Text variant="labelLarge" style={[shared.shrink, isChosen && styles.chosenLabel]}>
+        <Text
+          variant="labelLarge"
+          style={[shared.shrink, isChosen && styles.chosenLabel, !isChoice && styles.suggestionLabel]}
+        >
           {label}
         </Text>
       </View>
@@ -38,7 +41,8 @@ export function Chip({ label, onPress, isChosen }: Props): ReactElement {
 const styles = StyleSheet.create({
   chip: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   choice: { flexGrow: 1, flexShrink: 1, borderColor: colors.outline },
-  suggestion: { backgroundColor: 'transparent' },
+  suggestion: { paddingHorizontal: space.xs, borderRadius: TOUCH_TARGET / 2 },
+  suggestionLabel: { color: colors.brassText },
   chosen: { backgroundColor: colors.graphite, borderColor: colors.graphite },
   chosenLabel: { color: colors.onGraphite },
   content: {

@@ -5,10 +5,11 @@ import type { DateFieldProps } from './dateFieldProps';
 import { FieldFrame } from './FieldFrame';
 import { colors, paperTheme, RADIUS, space, TOUCH_TARGET } from './theme';
 
-export function DateField({ value, onChange, latest, ...frame }: DateFieldProps): ReactElement {
+export function DateField({ ref, value, onChange, latest, ...frame }: DateFieldProps): ReactElement {
   return (
     <FieldFrame {...frame}>
       <input
+        ref={ref}
         type="date"
         aria-label={frame.label}
         value={value}

@@ -17,9 +17,11 @@ export interface FieldProps<Value = string> {
 interface Props extends Omit<FieldProps, 'value' | 'onChange'> {
   ref?: Ref<View>;
   children: ReactNode;
+  /** Shown last, so that an error stays next to its input. */
+  aids?: ReactNode;
 }
 
-export function FieldFrame({ ref, label, isOptional, error, warning, children }: Props): ReactElement {
+export function FieldFrame({ ref, label, isOptional, error, warning, children, aids }: Props): ReactElement {
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
       <Text variant="labelLarge">
@@ -29,6 +31,7 @@ export function FieldFrame({ ref, label, isOptional, error, warning, children }:
       {children}
       <Message tone="error" text={error} />
       <Message tone="warning" text={warning} />
+      {aids}
     </View>
   );
 }

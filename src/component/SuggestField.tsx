@@ -13,25 +13,22 @@ interface Props extends TextFieldProps {
 /** The suggestions stay on one line, so they fit above the keyboard and the form does not jump as they narrow. */
 export function SuggestField({ suggest, ...field }: Props): ReactElement {
   const suggestions = suggest(field.value);
-  return (
-    <TextField {...field}>
-      {suggestions.length > 0 && (
-        <ScrollView
-          // A new list starts at its best match.
-          key={suggestions[0]?.value}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-          contentContainerStyle={styles.suggestions}
-        >
-          {suggestions.map(({ label, value }) => (
-            <Chip key={value} label={label} onPress={() => field.onChange(value)} />
-          ))}
-        </ScrollView>
-      )}
-    </TextField>
+  const strip = suggestions.length > 0 && (
+    <ScrollView
+      // A new list starts at its best match.
+      key={suggestions[0]?.value}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.suggestions}
+    >
+      {suggestions.map(({ label, value }) => (
+        <Chip key={value} label={label} onPress={() => field.onChange(value)} />
+      ))}
+    </ScrollView>
   );
+  return <TextField {...field} aids={strip} />;
 }
 
 const styles = StyleSheet.create({

@@ -25,12 +25,11 @@ export interface TextFieldProps extends FieldProps {
   kind?: keyof typeof KINDS;
   autoFocus?: boolean;
   onSubmit?(): void;
-  /** Shown under the input. */
-  children?: ReactNode;
+  aids?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { ref, value, onChange, kind = 'text', autoFocus, onSubmit, children, ...frameProps } = props;
+  const { ref, value, onChange, kind = 'text', autoFocus, onSubmit, ...frameProps } = props;
   const frame = useRef<View>(null);
   const onFocusChange = useFieldFocus();
   return (
@@ -51,7 +50,6 @@ export function TextField(props: TextFieldProps): ReactElement {
         style={kind === 'notes' ? styles.notes : styles.line}
         {...KINDS[kind]}
       />
-      {children}
     </FieldFrame>
   );
 }

@@ -3,4 +3,6 @@ import type { FieldProps } from './FieldFrame';
 
 export interface DateFieldProps extends FieldProps<Day> {
   latest: Day;
+  /** Receives what a form focuses to bring this field's error into view. */
+  ref?(target: unknown): void;
 }

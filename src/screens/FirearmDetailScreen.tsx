@@ -14,7 +14,7 @@ import type { OwnerScreenProps } from '../navigation/routes';
 import { deleteRecord } from '../redux/edits';
 import { useAppDispatch } from '../redux/hooks';
 import { useFirearmQuery, usePurchasesInfiniteQuery, useStatsQuery } from '../redux/ledgerQueries';
-import { count, firearmTitle } from '../utils/domain/wording';
+import { alsoRemoved, firearmTitle } from '../utils/domain/wording';
 import { ConfirmedAction } from './parts/ConfirmedAction';
 import { Notices } from './parts/Notices';
 import { pagedList } from './parts/pagedList';
@@ -52,7 +52,7 @@ export function FirearmDetailScreen({ navigation, route }: OwnerScreenProps<'Fir
       />
       <ConfirmedAction
         title="Delete this firearm?"
-        text={`${firearmTitle(record)} will be deleted. ${count(purchaseCount, 'purchase')} will also be removed.`}
+        text={`${firearmTitle(record)} will be deleted.${alsoRemoved(purchaseCount)}`}
         confirmLabel="Delete"
         perform={() => dispatch(deleteRecord('firearms', firearmId))}
       >

@@ -66,7 +66,7 @@ export function PurchaseInputs({ control, firearm, today }: Props): ReactElement
         {(field) => <SuggestField {...field} label="Currency" kind="capitals" suggest={suggestCurrencies} />}
       </Field>
       <Field control={control} name="purchasedOn">
-        {({ ref, ...field }) => (
+        {(field) => (
           <DateField
             {...field}
             label="Purchase date"

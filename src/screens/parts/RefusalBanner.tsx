@@ -6,7 +6,7 @@ import { Hint } from '../../component/Section';
 import { discardChange } from '../../redux/edits';
 import { useAppDispatch } from '../../redux/hooks';
 import type { Refusal } from '../../redux/ledgerQueries';
-import { count } from '../../utils/domain/wording';
+import { alsoRemoved } from '../../utils/domain/wording';
 import { ConfirmedAction } from './ConfirmedAction';
 
 interface Props {
@@ -18,8 +18,7 @@ interface Props {
 
 function consequence({ isNewRecord }: Refusal, purchaseCount: number): string {
   if (!isNewRecord) return 'The record goes back to how it was last synced.';
-  const purchases = purchaseCount > 0 ? ` ${count(purchaseCount, 'purchase')} will also be removed.` : '';
-  return `This record was never synced, so it will be removed.${purchases}`;
+  return `This record was never synced, so it will be removed.${alsoRemoved(purchaseCount)}`;
 }
 
 export function RefusalBanner({ refusal, purchaseCount = 0, onDiscarded }: Props): ReactElement | null {

@@ -3,12 +3,13 @@ import { countries } from 'countries-list';
 export interface Country {
   code: string;
   name: string;
-  nativeName: string;
+  /** The name itself, its native form and its common other names. */
+  names: string[];
 }
 
 export const COUNTRIES: readonly Country[] = Object.entries(countries)
   .filter(([, country]) => !country.userAssigned)
-  .map(([code, { name, native }]) => ({ code, name, nativeName: native }));
+  .map(([code, { name, native, alias = [] }]) => ({ code, name, names: [name, native, ...alias] }));
 
 const byCode = new Map(COUNTRIES.map((country) => [country.code, country]));
 

@@ -31,8 +31,10 @@ export function toProfileValues({ displayName = '', country }: Partial<ProfileFi
 
 export function readProfileForm({ displayName, country }: ProfileValues): Checked<ProfileFields> {
   const typed = searchKey(country);
-  const named = COUNTRIES.find(({ name, nativeName }) => typed === searchKey(name) || typed === searchKey(nativeName));
-  return checkProfile({ displayName, country: named?.code ?? country });
+  const named = COUNTRIES.filter(({ names }) => names.some((name) => searchKey(name) === typed));
+  // A name that two countries go by is left for the owner to settle.
+  const match = named.length > 1 ? named.find(({ name }) => searchKey(name) === typed) : named[0];
+  return checkProfile({ displayName, country: match?.code ?? country });
 }
 
 export function toFirearmValues(firearm: Partial<FirearmFields>): FirearmValues {

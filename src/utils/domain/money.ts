@@ -1,5 +1,3 @@
-import symbolOf from 'currency-symbol-map';
-
 import { type Currency, findCurrency } from './currencies';
 import { type NumberFault, parseNumber, toPlainNumerals } from './numerals';
 
@@ -25,14 +23,13 @@ const OTHER_SIGNS: Record<string, string[]> = {
   UAH: ['ГРН'],
 };
 
-/** A sign, the number with an optional "no cents" dash (18,- or 18:-), and a sign again. */
-const PRICE_PARTS = /^([^\d-]*?[^\d\s.,-]\.?)?\s?([-\d.,' ]*?\d[.,]?)(?:[.,:/]?-+)?\s?([^\d\s.,-]\D*)?$/;
+/** A sign, the number, and a sign again. */
+const PRICE_PARTS = /^([^\d-]*?[^\d\s.,-]\.?)?\s?([-\d.,' ]*?\d[.,]?)\s?([^\d\s.,-]\D*)?$/;
 
 const refuse = (message: string): ParsedPrice => ({ ok: false, message });
 const signKey = (sign: string): string => sign.normalize('NFKC').replace(/[.\s]/g, '').toUpperCase();
 
-function isSignOf({ code }: Currency, sign: string): boolean {
-  const symbol = symbolOf(code) ?? code;
+function isSignOf({ code, symbol }: Currency, sign: string): boolean {
   const withCountry = [code, code.slice(0, 2), code.slice(0, 1)].map((prefix) => prefix + symbol);
   return [code, symbol, ...withCountry, ...(OTHER_SIGNS[code] ?? [])].some((own) => signKey(own) === signKey(sign));
 }
@@ -61,8 +58,15 @@ export function parsePrice(text: string, currencyCode: string | null): ParsedPri
   const currency = findCurrency(currencyCode ?? '');
   if (!currency) return refuse(CURRENCY_NEEDED);
 
-  // French price tags put the sign where the decimal mark goes: 18€50.
-  const parts = PRICE_PARTS.exec(plain.replace(/^(\d+)€(\d\d)$/, '$1.$2€'));
+  const spelledOut = plain
+    // French price tags put the sign where the decimal mark goes: 18€50.
+    .replace(/^(\d+)€(\d\d)$/, '$1.$2€')
+    // A dash stands for no cents: 18,- or 18:-
+    .replace(/(\d[.,])-+/, (_, whole: string) => `${whole}00`)
+    .replace(/(\d)[:/]-+/, '$1')
+    // A point after a symbol is a decimal mark ($.99); after letters it ends an abbreviation (Rs.450).
+    .replace(/([$¢-¥\u20a0-\u20cf])\.(?=\d)/, '$1 0.');
+  const parts = PRICE_PARTS.exec(spelledOut);
   if (!parts) return refuse(explain(plain.startsWith('-') ? 'negative' : 'malformed', plain, currency));
   const [, before, amount = '', after] = parts;
   const foreignSign = [before, after].find((sign) => sign && !isSignOf(currency, sign));

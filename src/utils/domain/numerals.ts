@@ -11,7 +11,7 @@ const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$|^[1-9]\d?([., ])(\d{2}\3)+
 export function toPlainNumerals(text: string): string {
   return text
     .replace(/[’‘´`\u066c]/g, "'")
-    .normalize('NFKC')
+    .replace(/[\uff01-\uffe6]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/\u066b/g, '.')
     .replace(/[−–—]/g, '-')

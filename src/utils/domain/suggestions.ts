@@ -30,8 +30,8 @@ function narrow<T>(options: readonly T[], namesOf: (option: T) => string[]): (ty
   };
 }
 
-const narrowCountries = narrow(COUNTRIES, ({ code, name, nativeName }) => [name, nativeName, code]);
-const narrowCurrencies = narrow(CURRENCIES, ({ code, name }) => [code, name]);
+const narrowCountries = narrow(COUNTRIES, ({ code, names }) => [...names, code]);
+const narrowCurrencies = narrow(CURRENCIES, ({ code, name, symbol }) => [code, name, symbol]);
 
 /** Once a caliber of the list is in the field, the others are offered again, so that it can be swapped in one tap. */
 export function suggestCalibers(maker: Maker, typed: string): Suggestion[] {

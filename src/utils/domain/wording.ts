@@ -17,6 +17,11 @@ export function purchaseTitle({ manufacturer, purchasedOn }: PurchaseFields, fir
   return `${MAKER_NAMES[manufacturer]} purchase of ${formatDay(purchasedOn)} for ${firearmTitle(firearm)}`;
 }
 
+/** The sentence to add when removing a firearm takes purchases with it. */
+export function alsoRemoved(purchaseCount: number): string {
+  return purchaseCount > 0 ? ` ${count(purchaseCount, 'purchase')} will also be removed.` : '';
+}
+
 export function formatWait(milliseconds: number): string {
   const seconds = Math.max(1, Math.ceil(milliseconds / 1000));
   if (seconds < 60) return count(seconds, 'second');

@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+
+import { CURRENCIES } from './currencies';
+import { formatAmount, formatMoney, MAX_PRICE_MINOR, parsePrice } from './money';
+
+const SEEDED = { seed: 1, numRuns: 2000 };
+const minor = fc.integer({ min: 0, max: MAX_PRICE_MINOR });
+const currency = fc.constantFrom(...CURRENCIES);
+
+test.each([
+  ['18', 'EUR', 1800],
+  ['19.99', 'EUR', 1999],
+  ['86,40', 'EUR', 8640],
+  ['86,4', 'eur', 8640],
+  ['  18.  ', 'EUR', 1800],
+  [',5', 'EUR', 50],
+  ['0', 'EUR', 0],
+  ['0.500', 'EUR', 50],
+  ['018.5000', 'EUR', 1850],
+  ['1,659.84', 'EUR', 165984],
+  ['1.659,84', 'EUR', 165984],
+  ['1 659,84', 'EUR', 165984],
+  ['1\u202f659,84\u00a0€', 'EUR', 165984],
+  ['1 659', 'EUR', 165900],
+  ['1,659,000', 'EUR', 165900000],
+  ['CHF 1’659.85', 'CHF', 165985],
+  ['Fr. 18.–', 'CHF', 1800],
+  ['₹1,23,456.50', 'INR', 12345650],
+  ['Rs. 450/-', 'INR', 45000],
+  ['€18', 'EUR', 1800],
+  ['€.50', 'EUR', 50],
+  ['$.99', 'USD', 99],
+  ['18 eur', 'EUR', 1800],
+  ['18€50', 'EUR', 1850],
+  ['18,- €', 'EUR', 1800],
+  ['1.659,-', 'EUR', 165900],
+  ['450,- Kč', 'CZK', 45000],
+  ['199:-', 'SEK', 19900],
+  ['199 kr.', 'DKK', 19900],
+  ['$18', 'USD', 1800],
+  ['US$ 18', 'USD', 1800],
+  ['$18.50 CAD', 'CAD', 1850],
+  ['R$ 1.250,00', 'BRL', 125000],
+  ['١٨٫٥٠', 'EUR', 1850],
+  ['\u200f۱۸', 'EUR', 1800],
+  ['2500', 'JPY', 2500],
+  ['2,500', 'JPY', 2500],
+  ['2500.00', 'JPY', 2500],
+  ['￥２，５００', 'JPY', 2500],
+  ['2500円', 'JPY', 2500],
+  ['1.250', 'KWD', 1250],
+  ['1,250', 'TND', 1250],
+  ['1,250.500', 'KWD', 1250500],
+  ['9999999.99', 'EUR', MAX_PRICE_MINOR],
+  ['', 'EUR', null],
+  ['  ', null, null],
+])('%j in %s is %s', (text, code, expected) => {
+  expect(parsePrice(text, code)).toEqual({ ok: true, minor: expected });
+});
+
+test.each([
+  ['1,659', 'EUR', /comma in 1,659 a thousands or a decimal mark/],
+  ['1.659', 'EUR', /point in 1.659 a thousands or a decimal mark/],
+  ['25,000', 'IQD', /thousands or a decimal mark/],
+  ['$18', 'EUR', /“\$” does not stand for EUR/],
+  ['18 USD', 'EUR', /“USD” does not stand for EUR/],
+  ['R$ 18', 'USD', /does not stand for USD/],
+  ['R$ 18', 'RON', /does not stand for RON/],
+  ['2k', 'EUR', /does not stand for EUR/],
+  ['25.5', 'JPY', /JPY has no decimals/],
+  ['0.123', 'EUR', /at most 2 decimals/],
+  ['-18', 'EUR', /negative/],
+  ['−€18', 'EUR', /negative/],
+  ['18-', 'EUR', /as a number/],
+  ['10000000', 'EUR', /highest price is 9999999.99 EUR/],
+  ['18', null, /Choose a currency/],
+  ['18', 'ABC', /Choose a currency/],
+  ['9'.repeat(5000), 'EUR', /too long/],
+  ...['free', '1e3', '18 50', '1,2,3', '1.234.56', '12,34.56', '18-20', '.', '18²', '1½'].map((text) => [
+    text,
+    'EUR',
+    /as a number|does not stand/,
+  ]),
+])('%j in %s gets a message', (text, code, message) => {
+  expect(parsePrice(text, code)).toEqual({ ok: false, message: expect.stringMatching(message) });
+});
+
+test('amounts show their currency’s decimals', () => {
+  expect(formatMoney(5400, 'EUR')).toBe('54.00 EUR');
+  expect(formatMoney(5, 'EUR')).toBe('0.05 EUR');
+  expect(formatMoney(7500, 'JPY')).toBe('7500 JPY');
+  expect(formatMoney(1250, 'KWD')).toBe('1.250 KWD');
+  expect(formatMoney('49949999950050001', 'USD')).toBe('499499999500500.01 USD');
+});
+
+test('a shown amount reads back as itself', () => {
+  fc.assert(
+    fc.property(minor, currency, (amount, { code }) => {
+      expect(parsePrice(formatAmount(amount, code), code)).toEqual({ ok: true, minor: amount });
+      expect(parsePrice(formatMoney(amount, code), code)).toEqual({ ok: true, minor: amount });
+    }),
+    SEEDED,
+  );
+});
+
+test('a price as a locale writes it gives the same amount', () => {
+  const locales = ['en-US', 'de-DE', 'de-CH', 'fr-FR', 'cs-CZ', 'pt-BR', 'en-IN', 'sv-SE', 'ja-JP', 'ar-EG', 'fa-IR'];
+  const money = fc.constantFrom(['EUR', 2], ['USD', 2], ['JPY', 0], ['KWD', 3]);
+  fc.assert(
+    fc.property(minor, money, fc.constantFrom(...locales), (amount, [code, decimals], locale) => {
+      const style = { style: 'currency', currency: code, currencyDisplay: 'code' };
+      const written = new Intl.NumberFormat(locale, style).format(amount / 10 ** decimals);
+      expect([written, parsePrice(written, code)]).toEqual([written, { ok: true, minor: amount }]);
+    }),
+    SEEDED,
+  );
+});
+
+test('any text gives a storable price or a message', () => {
+  const text = fc.string({ unit: fc.constantFrom(..."0123456789.,- '€$e"), maxLength: 12 });
+  fc.assert(
+    fc.property(text, currency, (typed, { code }) => {
+      const price = parsePrice(typed, code);
+      if (!price.ok) expect(price.message).not.toBe('');
+      else if (price.minor === null) expect(typed.trim()).toBe('');
+      else expect(Number.isInteger(price.minor) && price.minor >= 0 && price.minor <= MAX_PRICE_MINOR).toBe(true);
+    }),
+    SEEDED,
+  );
+});

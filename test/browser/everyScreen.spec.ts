@@ -1,0 +1,100 @@
+import { addFirearm, addPurchase } from '../../server/testing/records';
+import type { App } from './support/App';
+import { expect, test } from './support/fixtures';
+import { inspectScreen } from './support/inspectScreen';
+
+test.slow();
+
+const longest = (length: number) => 'Wm'.repeat(length).slice(0, length);
+
+async function inspect(app: App, name: string, awaited: string | RegExp) {
+  await expect(app.text(awaited).first()).toBeVisible();
+  await inspectScreen(app.page, name);
+}
+
+test('a new owner’s screens fit, and pass axe', async ({ install, server }) => {
+  const app = await install();
+  const email = `${longest(60).toLowerCase()}@example.com`;
+  await inspect(app, 'welcome', 'Welcome');
+  await app.tap('Sign in', 'Send code');
+  await inspect(app, 'email-error', 'Enter your e-mail address.');
+  await app.fill({ 'E-mail': email });
+  await app.tap('Send code');
+  await app.fill({ Code: '1' });
+  await app.tap('Verify');
+  await inspect(app, 'code-error', 'Code invalid or expired');
+  await app.fill({ Code: await server.takeCode(email) });
+  await app.tap('Verify');
+  await app.fill({ 'Display name': longest(50), Country: 'south' });
+  await inspect(app, 'profile-setup', 'South Africa');
+  await app.fill({ Country: '' });
+  await app.tap('Save');
+  await inspect(app, 'safe-empty', 'Your safe is empty.');
+  await app.tap('Add firearm', 'Save');
+  await inspect(app, 'firearm-form-errors', 'Model is required.');
+  await app.tap('Cancel');
+  await app.addFirearm();
+  await inspect(app, 'detail-empty', 'No ammunition logged');
+  await app.tap('Add purchase');
+  await app.fill({ Caliber: '.22 LR', 'Rounds per box': '50', 'Price per box': '1,659', Currency: 'EUR' });
+  await app.tap('Save');
+  await inspect(app, 'purchase-form-error', /thousands or a decimal mark/);
+  await app.tap('Cancel');
+  await inspect(app, 'discard-dialog', 'Discard changes?');
+  await app.tap('Discard', 'Back', 'Settings');
+  await inspect(app, 'settings', 'unavailable in a browser');
+  await app.tap('Delete account');
+  await inspect(app, 'delete-account-dialog', 'Delete your account?');
+});
+
+test('the longest text and largest totals fit, loading and failed too', async ({ app, install }) => {
+  const account = await app.account();
+  const text = { caliber: longest(30), notes: longest(500) };
+  const firearm = { ...text, manufacturer: 'SMITH_WESSON', model: longest(60), serialNumber: longest(30) };
+  const { id } = await addFirearm(account, firearm);
+  const most = { boxes: 999, roundsPerBox: 1000, grain: 1000, pricePerBoxMinor: 999_999_999 };
+  for (const currency of ['EUR', 'JPY', 'KWD']) {
+    await addPurchase(account, id, { ...text, ...most, currency, product: longest(60), seller: longest(80) });
+  }
+
+  const second = await install();
+  await second.page.clock.install();
+  await second.page.route('**/firearms?*', () => {});
+  await second.signIn(app.email);
+  await inspect(second, 'safe-loading', 'Loading your safe…');
+  await second.page.route('**/firearms?*', (route) => route.abort());
+  await second.page.clock.fastForward(10_000);
+  await inspect(second, 'safe-failed', 'Your safe has not been loaded yet.');
+
+  await app.foreground();
+  await inspect(app, 'safe-longest', '2997000 rounds');
+  await app.cards().click();
+  await app.tap('Reveal');
+  await inspect(app, 'detail-longest', '9989999990.01 EUR');
+  await app.rows().first().scrollIntoViewIfNeeded();
+  await inspect(app, 'purchases-longest', '999 × 1000');
+  await app.rows().first().click();
+  await inspect(app, 'purchase-form-longest', '999000 rounds · 998999999.001 KWD');
+});
+
+test('pending, flagged and lost changes fit, and pass axe', async ({ app }) => {
+  const account = await app.account();
+  const doomed = await addFirearm(account, { model: 'P-10 C' });
+  await app.foreground();
+  await app.cards().click();
+  await app.setOffline(true);
+  await app.addPurchase({ Seller: 'Basement shop' });
+  await inspect(app, 'detail-pending', 'Pending sync');
+  await app.tap('Back');
+  await app.addFirearm();
+  await app.tap('Back');
+  await inspect(app, 'safe-pending', 'Pending sync');
+
+  await account.call('DELETE', `/firearms/${doomed.id}`);
+  await addFirearm(account, { model: 'Shadow 2', serialNumber: 'AB123' });
+  await app.setOffline(false);
+  await app.foreground();
+  await inspect(app, 'safe-flagged-and-lost', 'Shadow 2');
+  await app.tap('Dismiss', 'Review');
+  await inspect(app, 'detail-flagged', 'This serial number is already in your safe.');
+});

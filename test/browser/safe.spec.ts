@@ -1,0 +1,75 @@
+import { addFirearm, addPurchase } from '../../server/testing/records';
+import { App } from './support/App';
+import { expect, test } from './support/fixtures';
+
+test('search is literal and ignores case and accents, and the filter narrows it', async ({ app }) => {
+  await app.addFirearm({ Model: 'Škorpion', 'Serial number': 'AB-12' });
+  await app.tap('Back');
+  await app.addFirearm({ 'Smith & Wesson': true, Model: '<b>M&P</b>', 'Serial number': 'XY-12' });
+  await app.tap('Back');
+
+  const matches = {
+    ' skorpion ': [/Škorpion/],
+    'ab-12': [/Škorpion/],
+    AB_12: [],
+    '-12': [/<b>M&P<\/b>/, /Škorpion/],
+    '%': [],
+  };
+  for (const [search, cards] of Object.entries(matches)) {
+    await app.fill({ Search: search });
+    await expect(app.cards()).toHaveText(cards);
+  }
+  await expect(app.text('No firearm matches.')).toBeVisible();
+  await app.tap('Clear');
+  await app.fill({ 'Smith & Wesson': true });
+  await expect(app.cards()).toHaveText([/M&P/]);
+});
+
+test('a serial is revealed on request and masked again after leaving', async ({ app }) => {
+  await app.addFirearm();
+  await app.tap('Reveal');
+  await expect(app.text('AB123')).toBeVisible();
+  await app.tap('Add purchase', 'Cancel');
+  await expect(app.button('Reveal')).toBeVisible();
+  await expect(app.text('AB123')).toBeHidden();
+});
+
+test('long lists scroll to their end', async ({ app }) => {
+  const account = await app.account();
+  const oldest = await addFirearm(account, { model: 'Oldest', acquiredOn: '2001-01-01' });
+  await addPurchase(account, oldest.id, { seller: 'First shop', purchasedOn: '2001-01-02' });
+  await Promise.all(Array.from({ length: 59 }, () => [addFirearm(account), addPurchase(account, oldest.id)]).flat());
+  await app.foreground();
+
+  const scrollTo = (text: string) =>
+    expect(async () => {
+      await app.page.mouse.move(200, 500);
+      await app.page.mouse.wheel(0, 1500);
+      await expect(app.text(text)).toBeVisible({ timeout: 100 });
+    }).toPass({ intervals: [50] });
+  await scrollTo('Oldest');
+  await app.text('Oldest').click();
+  await expect(app.stats()).toContainText(/9000\s+rounds3240\.00 EUR/);
+  await scrollTo('First shop');
+  await app.tap('Back');
+  await expect(app.text('Oldest')).toBeInViewport();
+});
+
+test('records survive a reload and a server restart', async ({ app, server, install }) => {
+  await app.addFirearm();
+  await app.addPurchase();
+  await app.synced();
+  await server.restart();
+  await app.page.reload();
+  await expect(app.cards()).toHaveText([/150 rounds/]);
+
+  const second = await install();
+  await second.signIn(app.email);
+  await expect(second.cards()).toHaveText([/150 rounds/]);
+});
+
+test('a second tab says why it cannot open', async ({ app, server }) => {
+  const tab = new App(await app.page.context().newPage(), server);
+  await tab.open();
+  await expect(tab.heading('Open in another tab')).toBeVisible();
+});

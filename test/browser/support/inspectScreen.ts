@@ -1,0 +1,65 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page, test } from '@playwright/test';
+
+/** Does to the page's text what a phone's text-size setting does. Icons keep their size, as they do there. */
+function scaleText(factor: number) {
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')].filter(
+    (element) => !element.closest('[aria-hidden="true"]'),
+  );
+  for (const { style, dataset } of texts) {
+    dataset.unscaled ??= JSON.stringify({ fontSize: style.fontSize, lineHeight: style.lineHeight });
+    Object.assign(style, JSON.parse(dataset.unscaled));
+  }
+  if (factor === 1) return;
+  const sizes = texts
+    .map((element) => getComputedStyle(element))
+    .map((s) => [s.fontSize, s.lineHeight].map(parseFloat));
+  texts.forEach(({ style }, index) => {
+    const [fontSize, lineHeight] = sizes[index];
+    Object.assign(style, {
+      fontSize: `${fontSize * factor}px`,
+      lineHeight: lineHeight ? `${lineHeight * factor}px` : '',
+    });
+  });
+}
+
+/** Text that runs off the side of the screen, and controls smaller than a thumb. */
+function findLayoutFaults() {
+  const shown = (selector: string) =>
+    [...document.querySelectorAll<HTMLElement>(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
+    );
+  const scrollsSideways = (element: HTMLElement | null): boolean =>
+    element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  const clipped = shown('div[dir], h1, h2').filter((element) => {
+    const { left, right } = element.getBoundingClientRect();
+    return (
+      (left < 0 || right > innerWidth || element.scrollWidth > element.clientWidth + 1) && !scrollsSideways(element)
+    );
+  });
+  const small = shown('button, input, textarea, [role="radio"], [role="switch"]').filter((element) => {
+    const { width, height } = element.getBoundingClientRect();
+    return Math.min(width, height) < 47.5;
+  });
+  return [...clipped.map((e) => `clipped: ${e.textContent}`), ...small.map((e) => `small: ${e.ariaLabel}`)];
+}
+
+const SIZES = [
+  { width: 320, height: 568, textScale: 2 },
+  { width: 320, height: 568, textScale: 1 },
+  { width: 390, height: 844, textScale: 1 },
+];
+
+/** Checks the screen as it stands at each size and with axe, and leaves screenshots in the test's output folder. */
+export async function inspectScreen(page: Page, name: string) {
+  for (const { textScale, ...viewport } of SIZES) {
+    await page.setViewportSize(viewport);
+    await page.evaluate(scaleText, textScale);
+    const size = `${viewport.width}px-${textScale * 100}`;
+    await page.screenshot({ path: test.info().outputPath(`${size}-${name}.png`) });
+    expect.soft(await page.evaluate(findLayoutFaults), `${name} at ${size}%`).toEqual([]);
+  }
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const found = violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`);
+  expect.soft(found, `axe on ${name}`).toEqual([]);
+}
