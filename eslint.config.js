@@ -13,6 +13,8 @@ module.exports = defineConfig([
       'react-hooks/rules-of-hooks': 'off',
       'expo/no-env-var-destructuring': 'off',
       'expo/no-dynamic-env-var': 'off',
+      // A Playwright fixture has to destructure its first parameter, even when it needs nothing from it.
+      'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }],
     },
   },
   {
