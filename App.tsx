@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -30,16 +30,22 @@ function platformServices(): Services {
   };
 }
 
-export function App({ services }: { services?: Services }): ReactElement {
-  const [store] = useState(() => createStore(services ?? platformServices()));
-  return (
-    <Provider store={store}>
-      <SafeAreaProvider>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar barStyle="light-content" />
-          <Root />
-        </PaperProvider>
-      </SafeAreaProvider>
-    </Provider>
-  );
+/**
+ * The store is made once, outside React. Android can destroy and remount the whole tree while JavaScript keeps
+ * running, and a second store would sync and renew tokens against the first.
+ */
+export function createApp(): () => ReactElement {
+  const store = createStore(platformServices());
+  return function App() {
+    return (
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar barStyle="light-content" />
+            <Root />
+          </PaperProvider>
+        </SafeAreaProvider>
+      </Provider>
+    );
+  };
 }
