@@ -1,4 +1,3 @@
-import { useAppState } from '@react-native-community/hooks';
 import { type ReactElement, useEffect } from 'react';
 import { AppState, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -7,8 +6,10 @@ import { Cover } from '../component/Cover';
 import { shared } from '../component/theme';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { appStateChanged, launch } from '../redux/launch';
+import { locked } from '../redux/lockSlice';
 import { selectSession } from '../redux/sessionSlice';
 import { LaunchFailedScreen } from '../screens/LaunchFailedScreen';
+import { useIsInForeground } from '../screens/parts/useIsInForeground';
 import { LockGate } from './LockGate';
 import { SignInNavigator } from './SignInNavigator';
 
@@ -29,15 +30,19 @@ function SessionSwitch(): ReactElement {
 
 export function Root(): ReactElement {
   const dispatch = useAppDispatch();
-  // A listener of its own, because a batched render can hide a change from `useAppState`. It is added first, so
-  // the app has locked before the cover lifts.
+  // A listener, because a batched render can hide a change from a hook. It is added first, so the app has locked
+  // before the cover lifts.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => dispatch(appStateChanged(state)));
+    dispatch(appStateChanged(AppState.currentState));
     void dispatch(launch());
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // On Android the store can outlive this tree, and every open has to start locked.
+      dispatch(locked());
+    };
   }, [dispatch]);
-  const appState = useAppState();
-  const isCovered = appState === 'inactive' || appState === 'background';
+  const isCovered = !useIsInForeground();
 
   return (
     <View style={shared.fill}>

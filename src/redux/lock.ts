@@ -20,6 +20,11 @@ export function readUnlockSupport(): Thunk<Promise<UnlockSupport>> {
   return (_dispatch, _, { device }) => device.unlock.support();
 }
 
+/** A share sheet that was left open stays above the lock screen, and could still send the whole safe. */
+export function withdrawExport(): Thunk {
+  return (_dispatch, _, { device }) => device.exportFile.remove().catch(() => undefined);
+}
+
 export function unlock(): Thunk {
   return async (dispatch, _, runtime) => {
     if (!(await canLock(runtime))) return;

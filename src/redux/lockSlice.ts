@@ -34,6 +34,9 @@ export const lockSlice = createSlice({
       if (lock.inBackgroundSince && wasAwayTooLong(lock.inBackgroundSince, now)) lock.isUnlocked = false;
       lock.inBackgroundSince = null;
     },
+    locked(lock) {
+      lock.isUnlocked = false;
+    },
     unlocked(lock, { payload: now }: PayloadAction<Moment>) {
       lock.isUnlocked = true;
       // On older Android the prompt itself puts the app in the background; that time does not count.
@@ -47,5 +50,5 @@ export const lockSlice = createSlice({
   selectors: { selectIsUnlocked: (lock) => lock.isUnlocked },
 });
 
-export const { wentToBackground, cameToForeground, unlocked } = lockSlice.actions;
+export const { wentToBackground, cameToForeground, locked, unlocked } = lockSlice.actions;
 export const { selectIsUnlocked } = lockSlice.selectors;

@@ -1,13 +1,14 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../component/Button';
 import { DoorScreen } from '../component/DoorScreen';
 import { Banner } from '../component/Message';
 import { useAppDispatch } from '../redux/hooks';
-import { unlock } from '../redux/lock';
+import { unlock, withdrawExport } from '../redux/lock';
 import { suspendOwner } from '../redux/ownerLifecycle';
 import { useAction } from './parts/useAction';
+import { useIsInForeground } from './parts/useIsInForeground';
 import { useUnlockSupport } from './parts/useUnlockSupport';
 
 export function LockScreen(): ReactElement {
@@ -16,12 +17,21 @@ export function LockScreen(): ReactElement {
   const { run, isBusy, error } = useAction('That did not work. Try again.');
   const prompt = (): Promise<void> => run(() => dispatch(unlock()));
 
-  // Once only: the prompt itself takes the app out of the foreground, so asking on each return would never end.
-  const promptOnLock = useEffectEvent(prompt);
   useEffect(() => {
     Keyboard.dismiss();
-    void promptOnLock();
-  }, []);
+    void dispatch(withdrawExport());
+  }, [dispatch]);
+
+  // Once only: the prompt itself takes the app out of the foreground, so asking on each return would never end.
+  const hasPrompted = useRef(false);
+  const promptOnce = useEffectEvent(() => {
+    if (!hasPrompted.current) void prompt();
+    hasPrompted.current = true;
+  });
+  const isInForeground = useIsInForeground();
+  useEffect(() => {
+    if (isInForeground) promptOnce();
+  }, [isInForeground]);
 
   if (support !== null && support !== 'ready') {
     return (

@@ -1,5 +1,5 @@
+import { useAppState } from '@react-native-community/hooks';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useAppDispatch } from '../../redux/hooks';
 import { readUnlockSupport, type UnlockSupport } from '../../redux/lock';
@@ -8,11 +8,9 @@ import { readUnlockSupport, type UnlockSupport } from '../../redux/lock';
 export function useUnlockSupport(): UnlockSupport | null {
   const dispatch = useAppDispatch();
   const [support, setSupport] = useState<UnlockSupport | null>(null);
+  const appState = useAppState();
   useEffect(() => {
-    const read = (): void => void dispatch(readUnlockSupport()).then(setSupport, () => setSupport(null));
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && read());
-    read();
-    return () => subscription.remove();
-  }, [dispatch]);
+    dispatch(readUnlockSupport()).then(setSupport, () => setSupport(null));
+  }, [dispatch, appState]);
   return support;
 }

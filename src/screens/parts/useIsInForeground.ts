@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+const isInForeground = (): boolean => AppState.currentState !== 'inactive' && AppState.currentState !== 'background';
+
+/** Not `useAppState`, which misses a change between its first render and its effect: an app starts in that gap. */
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(subscribe, isInForeground);
+}
