@@ -21,8 +21,14 @@ export function useReveal(): [boolean, (isRevealed: boolean) => void] {
   useFocusEffect(
     useCallback(() => {
       if (isRevealed) return undefined;
-      void screenPrivacy.setCaptureBlocked(true);
-      return () => void screenPrivacy.setCaptureBlocked(false);
+      const block = (): void => void screenPrivacy.setCaptureBlocked(true);
+      // The phone refuses while the app has no window, so it is asked again on return.
+      const subscription = AppState.addEventListener('change', (state) => state === 'active' && block());
+      block();
+      return () => {
+        subscription.remove();
+        void screenPrivacy.setCaptureBlocked(false);
+      };
     }, [isRevealed]),
   );
 
