@@ -54,6 +54,7 @@ export function DateField({ value, onChange, latest, ...frame }: DateFieldProps)
           maximumDate={localNoon(value > latest ? value : latest)}
           onValueChange={pick}
           onDismiss={close}
+          onError={close}
         />
       )}
     </FieldFrame>
