@@ -21,28 +21,26 @@ export function DoorScreen({ title, text, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" style={[styles.door, { paddingTop: top, paddingBottom: bottom }]}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.statement}>
-          <Dial />
-          <Text role="heading" variant="headlineMedium" style={[styles.title, shared.strong]}>
-            {title}
-          </Text>
-          <Text variant="bodyLarge" style={styles.text}>
-            {text}
-          </Text>
-        </View>
-        <View style={styles.actions}>{children}</View>
+      {/* Focusable, so that a keyboard can scroll it when large text overflows. */}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.statement}>
+        <Dial />
+        <Text role="heading" variant="headlineMedium" style={[styles.title, shared.strong]}>
+          {title}
+        </Text>
+        <Text variant="bodyLarge" style={styles.text}>
+          {text}
+        </Text>
       </ScrollView>
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   door: { flex: 1, backgroundColor: colors.graphite },
-  content: { flexGrow: 1, gap: space.xl, padding: space.xl },
-  statement: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.l },
+  statement: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.l, padding: space.xl },
   dial: { width: 144, height: 144 },
   title: { color: colors.onGraphite, textAlign: 'center' },
   text: { color: colors.onGraphiteMuted, textAlign: 'center' },
-  actions: { gap: space.m },
+  actions: { gap: space.m, padding: space.xl, paddingTop: space.m },
 });

@@ -27,7 +27,12 @@ export function Screen({ title, onBack, onCancel, status, actions, footer, child
         {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
         {onCancel && <IconButton label="Cancel" icon="close" onPress={onCancel} />}
         <View style={[shared.fill, shared.wrappingRow, !onBack && !onCancel && styles.firstInHeader]}>
-          <Text role="heading" variant="titleLarge" style={[styles.title, shared.strong, shared.shrink]}>
+          <Text
+            role="heading"
+            variant="titleLarge"
+            maxFontSizeMultiplier={1.5}
+            style={[styles.title, shared.strong, shared.shrink]}
+          >
             {title}
           </Text>
           {status}

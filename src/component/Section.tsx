@@ -14,7 +14,7 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
 
 export function Hint({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Text variant="bodyMedium" style={shared.muted}>
+    <Text variant="bodyMedium" style={[shared.muted, shared.shrink]}>
       {children}
     </Text>
   );

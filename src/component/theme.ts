@@ -47,7 +47,7 @@ export const shared = StyleSheet.create({
   /** Side by side while there is room, and one below the other when text is large or long. */
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m, rowGap: space.xs },
   spread: { justifyContent: 'space-between' },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   muted: { color: colors.muted },
   strong: { fontWeight: '600' },
   figures: { fontVariant: ['tabular-nums'] },

@@ -98,6 +98,7 @@ export function SafeScreen({ navigation }: OwnerScreenProps<'Safe'>): ReactEleme
         ListHeaderComponent={header}
         ListEmptyComponent={whenEmpty()}
         ListFooterComponent={isLoaded ? null : <FirstSync />}
+        ListFooterComponentStyle={styles.footer}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
@@ -108,6 +109,7 @@ export function SafeScreen({ navigation }: OwnerScreenProps<'Safe'>): ReactEleme
 
 const styles = StyleSheet.create({
   header: { gap: space.s, padding: space.l },
+  footer: { flexGrow: 1 },
   // Lets the last card scroll clear of the floating button and the home bar.
   list: { flexGrow: 1, paddingBottom: 120 },
 });

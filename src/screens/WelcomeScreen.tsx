@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../component/Button';
 import { DoorScreen } from '../component/DoorScreen';
-import { Banner } from '../component/Message';
 import type { SignInScreenProps } from '../navigation/routes';
 import { useAppSelector } from '../redux/hooks';
 import { selectSignedOutReason, type SignedOutReason } from '../redux/sessionSlice';
 
-const KEPT = 'Your unsent changes are kept on this device.';
+const PURPOSE = 'A private register of your firearms and the ammunition you buy for them. It works without a signal.';
+const KEPT = 'Any unsent changes are kept on this device.';
 
 const REASONS: Record<SignedOutReason, string> = {
   expired: `Your session has ended. Sign in again. ${KEPT}`,
@@ -19,11 +19,7 @@ const REASONS: Record<SignedOutReason, string> = {
 export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>): ReactElement {
   const reason = useAppSelector(selectSignedOutReason);
   return (
-    <DoorScreen
-      title="Welcome"
-      text="A private register of your firearms and the ammunition you buy for them. It works without a signal."
-    >
-      <Banner tone="info" text={reason && REASONS[reason]} />
+    <DoorScreen title="Welcome" text={reason ? REASONS[reason] : PURPOSE}>
       <Button label="Create account" onPress={() => navigation.navigate('Email', { isNewAccount: true })} />
       <Button
         label="Sign in"
