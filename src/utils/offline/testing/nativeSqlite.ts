@@ -1,5 +1,5 @@
 // expo-sqlite's native module over better-sqlite3, so that the library's own JavaScript and the real SQL both run.
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -8,7 +8,8 @@ import Sqlite from 'better-sqlite3';
 const connections = new Map<string, Sqlite.Database>();
 
 export const sqlite = {
-  directory: mkdtempSync(join(tmpdir(), 'register-phone-')),
+  /** In memory where the system offers that, because a sync to disk at each commit would be most of a test's time. */
+  directory: mkdtempSync(join(existsSync('/dev/shm') ? '/dev/shm' : tmpdir(), 'register-phone-')),
   /** Runs before each statement. It can throw, as a full or failing disk would. */
   beforeStatement: (_sql: string, _path: string): void => {},
   /** Ends a file's connection as the death of the app would: an open transaction is lost. */
@@ -38,6 +39,8 @@ class NativeStatement {
 
 class NativeDatabase {
   connection!: Sqlite.Database;
+  /** Compiling takes longer than running, which adds up over many simulated phones. */
+  private readonly compiled = new Map<string, Sqlite.Statement>();
   constructor(readonly path: string) {}
 
   async initAsync() {
@@ -49,7 +52,8 @@ class NativeDatabase {
     this.connection.exec(sql);
   }
   async prepareAsync(statement: NativeStatement, sql: string) {
-    statement.prepared = this.connection.prepare(sql);
+    if (!this.compiled.has(sql)) this.compiled.set(sql, this.connection.prepare(sql));
+    statement.prepared = this.compiled.get(sql)!;
   }
   isInTransactionAsync = async () => this.connection.inTransaction;
   closeAsync = async () => sqlite.crash(this.path);
