@@ -2,7 +2,7 @@ import { putProfile, writeRecord } from '../api/calls';
 import { failureOf } from '../api/failure';
 import type { Session } from '../api/session';
 import type { DeleteMarker, RecordKind } from '../domain/records';
-import { reconcile, storeServerRecords } from './cache';
+import { dropEntries, readServerRecord, reconcile, storeServerRecords } from './cache';
 import type { Ledger, Scope } from './ledger';
 import { type Entry, markRefused, nextSendable, removeEntries } from './outbox';
 import { storeProfile } from './owners';
@@ -15,6 +15,16 @@ type Settlement = (scope: Scope) => Promise<unknown>;
 function gone(kind: RecordKind, id: string): Settlement {
   const marker: DeleteMarker = { id, deleted: true };
   return (scope) => storeServerRecords(scope, kind, [marker]);
+}
+
+/**
+ * The server has no such record. If it never had, no marker is kept: the create may yet arrive from a request that
+ * timed out, and a marker would hide that record from this phone alone, for good.
+ */
+function nothingToDelete(kind: RecordKind, entry: Entry): Settlement {
+  const id = entry.recordId;
+  return async (scope) =>
+    (await readServerRecord(scope, { kind, id })) ? gone(kind, id)(scope) : dropEntries(scope, [entry]);
 }
 
 async function accepted(session: Session, entry: Entry): Promise<Settlement> {
@@ -32,9 +42,10 @@ function refused(entry: Entry, error: unknown): Settlement {
   const failure = failureOf(error);
   if (failure?.kind !== 'refused') throw error;
   const { code, message } = failure;
-  const isGone = code === 'DELETED' || (code === 'NOT_FOUND' && entry.method === 'DELETE');
-  if (isGone && entry.kind !== 'profile') return gone(entry.kind, entry.recordId);
-  return (scope) => markRefused(scope, entry, code, message).then(() => mergeIntoRefused(scope, entry.recordId));
+  const { kind, method, recordId } = entry;
+  if (kind !== 'profile' && code === 'DELETED') return gone(kind, recordId);
+  if (kind !== 'profile' && code === 'NOT_FOUND' && method === 'DELETE') return nothingToDelete(kind, entry);
+  return (scope) => markRefused(scope, entry, code, message).then(() => mergeIntoRefused(scope, recordId));
 }
 
 /** Sends the queue in order. It stops, by rejecting, at the first entry that gets no answer. */
