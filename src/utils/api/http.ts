@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ERROR_STATUS, type ErrorCode } from '../domain/protocol';
 import { ApiError, type Failure } from './failure';
 
 export interface Clock {
@@ -33,7 +34,7 @@ interface Caller {
 
 interface RawReply {
   status: number;
-  retryAfter: string | null;
+  retryAfterMs: number | undefined;
   json: unknown;
 }
 
@@ -44,6 +45,13 @@ const errorBody = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });
+
+/** Seconds, or a date. The date is measured from the reply's own, because this device's clock may be wrong. */
+function readRetryAfter(headers: Headers): number | undefined {
+  const value = headers.get('Retry-After') ?? '';
+  const wait = /^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.parse(headers.get('Date') ?? '');
+  return wait >= 0 ? wait : undefined;
+}
 
 async function exchange({ apiUrl, fetch }: Network, call: Call<unknown>, caller: Caller): Promise<RawReply> {
   const response = await fetch(apiUrl + call.path, {
@@ -57,7 +65,7 @@ async function exchange({ apiUrl, fetch }: Network, call: Call<unknown>, caller:
     signal: caller.signal,
   });
   const json: unknown = await response.json().catch(() => undefined);
-  return { status: response.status, retryAfter: response.headers.get('Retry-After'), json };
+  return { status: response.status, retryAfterMs: readRetryAfter(response.headers), json };
 }
 
 /** Null when no whole reply came in time, or the caller stopped waiting for it. */
@@ -76,12 +84,15 @@ async function exchangeInTime(network: Network, call: Call<unknown>, caller: Cal
   return controller.signal.aborted ? null : first;
 }
 
-function toFailure({ status, retryAfter, json }: RawReply): Failure {
-  const retryAfterMs = retryAfter && /^\d{1,6}$/.test(retryAfter) ? Number(retryAfter) * 1000 : undefined;
+function toFailure({ status, retryAfterMs, json }: RawReply): Failure {
   const error = errorBody.safeParse(json).data;
   if (!error || status < 400 || status >= 500) return { kind: 'unreachable', retryAfterMs };
   if (status === 429) return { kind: 'rate-limited', retryAfterMs };
-  if (status === 401) return { kind: 'unauthenticated', code: error.code };
+  if (status === 401) {
+    // A gateway's 401 can be JSON too, and only the API's own may end a session.
+    const isFromApi = ERROR_STATUS[error.code as ErrorCode] === status;
+    return isFromApi ? { kind: 'unauthenticated', code: error.code } : { kind: 'unreachable', retryAfterMs };
+  }
   return { kind: 'refused', code: error.code, message: Object.values(error.fields ?? {}).join(' ') || error.message };
 }
 

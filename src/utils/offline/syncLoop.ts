@@ -11,6 +11,8 @@ interface SyncLoopOptions {
 
 const FIRST_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 15_000;
+/** A Wi-Fi portal can send `Retry-After` too, and must not stop sync for days after the phone has left it. */
+const MAX_HOLD_MS = 3_600_000;
 
 /** Jittered, so that phones cut off together do not come back together. */
 function backoff(failures: number): number {
@@ -66,7 +68,8 @@ export class SyncLoop {
 
   private scheduleRetry(retryAfterMs: number | undefined): void {
     this.isHeld = retryAfterMs !== undefined;
-    this.cancelRetry = this.options.clock.after(Math.max(retryAfterMs ?? 0, backoff(this.failures)), () => {
+    const wait = Math.max(Math.min(retryAfterMs ?? 0, MAX_HOLD_MS), backoff(this.failures));
+    this.cancelRetry = this.options.clock.after(wait, () => {
       this.isHeld = false;
       void this.request();
     });
