@@ -39,9 +39,11 @@ export function exportData(onProgress: (fraction: number) => void): Thunk<Promis
 /** Tries to send the queue and signs out if that empties it. Otherwise resolves with the number left unsent. */
 export function signOutIfSynced(): Thunk<Promise<number>> {
   return async (dispatch, _, { owner }) => {
-    const countUnsent = async (): Promise<number> => (await owner.ledger.read(readOverview)).unsentCount;
-    if ((await countUnsent()) > 0) await owner.sync.request();
-    const unsent = await countUnsent();
+    const before = await owner.ledger.read(readOverview);
+    if (before.unsentCount > 0) await owner.sync.request();
+    const after = await owner.ledger.read(readOverview);
+    // Changes that this very sync found overtaken by a delete count too, or their notice would be wiped unread.
+    const unsent = after.unsentCount + Math.max(0, after.lostChanges.length - before.lostChanges.length);
     if (unsent === 0) await dispatch(eraseOwner(null, owner));
     return unsent;
   };

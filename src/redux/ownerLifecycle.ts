@@ -86,9 +86,15 @@ export function eraseOwner(reason: SignedOutReason | null, only?: ActiveOwner): 
     return runtime.accountChange.runExclusive(async () => {
       if (runtime.active !== owner) return;
       await runtime.device.exportFile.remove();
-      await owner.ledger.write(({ sql, uid }) => wipeOwner(sql, uid));
+      await owner.ledger.write(async ({ sql, uid }) => {
+        await wipeOwner(sql, uid);
+        // Before the commit: tokens that outlived a wipe would sign the owner in again at the next launch.
+        await runtime.device.keychain.remove('session');
+      });
       dispatch(workspaceWiped(owner.ledger.uid));
       await dispatch(stopOwner(owner, reason));
+      // It needs free space, which a phone may lack. The owner is gone by now, and what is left is encrypted.
+      await (await runtime.database()).scrub().catch(() => undefined);
     });
   };
 }

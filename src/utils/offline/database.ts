@@ -25,4 +25,9 @@ export class Database {
       return result;
     });
   }
+
+  /** Rewrites the file. Deleting zeroes a row, but not the copies that SQLite left when it moved it between pages. */
+  scrub(): Promise<void> {
+    return this.turn.runExclusive(() => this.connection.execAsync('VACUUM'));
+  }
 }

@@ -29,6 +29,7 @@ export async function openDatabase(device: Device, fileName = 'register.db'): Pr
       PRAGMA key = "x'${key}'";
       PRAGMA synchronous = FULL;
       PRAGMA secure_delete = ON;
+      PRAGMA temp_store = MEMORY;
       PRAGMA cache_size = -16000;
     `);
     await database.write(migrate);
