@@ -20,7 +20,10 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,server,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
-      transformIgnorePatterns: transformOnly(ES_MODULE_PACKAGES),
+      transformIgnorePatterns: transformOnly([...ES_MODULE_PACKAGES, 'expo-sqlite']),
+      // Node's own async functions, and globals that need no trip out of the sandbox, nearly halve the simulation.
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { isServer: true } }] },
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Promise'],
     },
     phone('ios'),
     phone('android'),

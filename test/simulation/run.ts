@@ -1,0 +1,41 @@
+import type { TestServer } from '../../server/testing/testServer';
+import type { Fate } from '../support/fates';
+import type { Timeline } from '../support/timeline';
+import { World } from '../support/world';
+import { Dice } from './dice';
+import { Model } from './model';
+
+/** A fault between the phones and the server that the simulation is expected to notice. */
+export type Sabotage = (fate: Fate) => Fate;
+
+/** What the parts of one seed's run share. */
+export class Run {
+  readonly dice: Dice;
+  readonly world: World;
+  readonly model = new Model();
+  readonly owners: string[];
+  /** What happened, for a failure's message and for comparing two runs. */
+  readonly trace: string[] = [];
+  private serial = 0;
+
+  constructor(
+    readonly seed: number,
+    server: TestServer,
+    time: Timeline,
+  ) {
+    this.dice = new Dice(seed);
+    this.owners = ['ann', 'bob'].map((name) => `${name}.${seed}@example.com`);
+    this.world = new World(server, time, () => this.uuid());
+  }
+
+  /** Never the same twice, so that a value shows which save wrote it. */
+  fresh() {
+    return ++this.serial;
+  }
+
+  /** Holds the seed, because runs share a server. */
+  private uuid() {
+    const hex = (value: number, digits: number) => value.toString(16).padStart(digits, '0');
+    return `${hex(this.dice.between(0, 0xffff), 4)}${hex(this.fresh(), 4)}-0000-4000-8000-${hex(this.seed, 12)}`;
+  }
+}

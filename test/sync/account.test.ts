@@ -1,0 +1,173 @@
+import { readFileSync, statSync } from 'node:fs';
+
+import { deleteAccount, exportData, signOutAndDiscard, signOutIfSynced } from '../../src/redux/account';
+import { draftChanged } from '../../src/redux/draftsSlice';
+import { saveProfile } from '../../src/redux/edits';
+import { apiError, inTurn, offline, online, replyLost, when } from '../support/fates';
+import type { Phone } from '../support/phone';
+import {
+  addFirearm,
+  addPurchase,
+  ANN,
+  BOB,
+  cardIds,
+  deleteFirearm,
+  editFirearm,
+  sentLike,
+  unsentCount,
+  useWorld,
+} from '../support/useWorld';
+
+const SECRET = 'ANNSECRET';
+
+/** Bob's hidden safe and queue share the database's pages with enough of Ann's records to make them split. */
+async function useSharedPhone() {
+  const scene = await useWorld();
+  const { phone, phoneOf, sync, world } = scene;
+  const fill = async (word: string) => {
+    for (let number = 0; number < 60; number++) {
+      const id = await addFirearm(phone, { serialNumber: `${word}${(number * 37) % 60}`, model: word });
+      await addPurchase(phone, id, { seller: word, notes: word.repeat(number % 9) || null });
+      if (number % 20 === 9) await world.settle();
+    }
+  };
+  await phone.run(signOutAndDiscard());
+  await phone.signIn(BOB);
+  await fill('BOBS');
+  const bobsSafe = await phone.shows.safe();
+  await phone.endSessionOnServer();
+  await sync(phone);
+
+  await phone.signIn(ANN);
+  await phone.store.dispatch(saveProfile({ displayName: SECRET }));
+  await fill(SECRET);
+  await world.settle();
+  await phone.run(exportData(() => {}));
+  phone.store.dispatch(draftChanged({ screenKey: 'form', draft: { original: {}, values: { notes: SECRET } } }));
+  const { uid } = phone.tokens;
+  const traces = [SECRET, uid, ...(await cardIds(phone))];
+  const tracesLeft = () => {
+    const memory = JSON.stringify([phone.store.getState(), [...phone.keychain], phone.exportedFile]);
+    const held = Buffer.concat([readFileSync(phone.file), Buffer.from(memory)]);
+    return traces.filter((trace) => held.includes(trace));
+  };
+  expect(tracesLeft()).toEqual(traces);
+  return { ...scene, otherPhone: await phoneOf(ANN), bobsSafe, tracesLeft };
+}
+
+type Scene = Awaited<ReturnType<typeof useSharedPhone>>;
+
+const WIPES: Record<string, (scene: Scene) => Promise<unknown>> = {
+  'signing out': ({ phone }) => phone.run(signOutIfSynced()),
+  'signing out offline with a queue': async ({ phone }) => {
+    phone.connection = offline;
+    await addFirearm(phone, { notes: SECRET });
+    await phone.run(signOutAndDiscard());
+  },
+  'deleting the account': ({ phone }) => phone.run(deleteAccount()),
+  'deleting the account on another phone': async ({ phone, otherPhone, sync }) => {
+    await otherPhone.run(deleteAccount());
+    await sync(phone);
+  },
+  'deleting the account when the reply is lost': async ({ phone }) => {
+    phone.connection = when(/DELETE \/account/, replyLost);
+    await expect(phone.run(deleteAccount())).rejects.toThrow('unreachable');
+  },
+};
+
+test.each(Object.keys(WIPES))('%s leaves no byte of the owner, and all of another owner', async (name) => {
+  const scene = await useSharedPhone();
+  const { phone, world } = scene;
+  const sizeBefore = statSync(phone.file).size;
+  await WIPES[name](scene);
+  await world.settle();
+
+  expect(phone.session).toEqual({
+    status: 'signed-out',
+    reason: name.startsWith('deleting') ? 'account-deleted' : null,
+  });
+  expect(scene.tracesLeft()).toEqual([]);
+  // Whether stray copies of rows exist depends on the random ids, so this shows that the file was rewritten.
+  expect(statSync(phone.file).size).toBeLessThan(sizeBefore);
+  phone.connection = when(/auth/, online, offline);
+  await phone.signIn(BOB);
+  expect(await phone.shows.safe()).toEqual(scene.bobsSafe);
+});
+
+describe('signing out', () => {
+  test('after adding offline gives the count and keeps everything until the owner agrees', async () => {
+    const { phone, phoneOf } = await useWorld();
+    phone.connection = offline;
+    const id = await addFirearm(phone);
+    await addPurchase(phone, id);
+    expect(await phone.run(signOutIfSynced())).toBe(2);
+    expect(await cardIds(phone)).toEqual([id]);
+
+    phone.connection = online;
+    expect(await phone.run(signOutIfSynced())).toBe(0);
+    expect(phone.session.status).toBe('signed-out');
+    expect(await (await phoneOf(ANN)).shows.stats(id)).toMatchObject({ totalRounds: 150 });
+  });
+
+  test('stops to warn when its own sync finds that a change cannot be saved', async () => {
+    const { phone, phoneOf, world } = await useWorld();
+    const id = await addFirearm(phone);
+    await world.settle();
+    phone.connection = offline;
+    await editFirearm(phone, id, { notes: 'Late' });
+    await deleteFirearm(await phoneOf(ANN), id);
+    await world.settle();
+
+    phone.connection = online;
+    expect(await phone.run(signOutIfSynced())).toBe(1);
+    expect((await phone.shows.overview()).lostChanges).toMatchObject([{ fields: { notes: 'Late' } }]);
+  });
+
+  test('ends the session on the server', async () => {
+    const { phone, server, world } = await useWorld();
+    const { accessToken: token } = phone.tokens;
+    await phone.run(signOutIfSynced());
+    await world.settle();
+    expect((await server.call('GET', '/firearms', { token })).status).toBe(401);
+  });
+
+  const failOn = (text: string) => (what: string) => {
+    if (what.includes(text)) throw new Error('Storage failed');
+  };
+
+  test.each<[string, Partial<Phone>]>([
+    ['database', { beforeStatement: failOn('DELETE FROM owners') }],
+    ['keychain', { beforeKeychain: failOn('remove') }],
+  ])('does not look done when the %s fails', async (_, fault) => {
+    const { phone } = await useWorld();
+    phone.connection = offline;
+    const id = await addFirearm(phone);
+    Object.assign(phone, fault);
+    await expect(phone.run(signOutAndDiscard())).rejects.toThrow('Storage failed');
+    expect(phone.session.status).toBe('signed-in');
+    await phone.launch();
+    expect(await cardIds(phone)).toEqual([id]);
+  });
+});
+
+describe('deleting the account', () => {
+  test('is never queued', async () => {
+    const { phone, world } = await useWorld();
+    phone.connection = inTurn(offline, online);
+    await expect(phone.run(deleteAccount())).rejects.toThrow('unreachable');
+    await world.pass(60_000);
+    expect(sentLike(phone, /DELETE/)).toHaveLength(1);
+    expect(phone.session.status).toBe('signed-in');
+  });
+
+  test('is not assumed from a plain 401', async () => {
+    const { phone, sync } = await useWorld();
+    phone.connection = apiError(401, 'UNAUTHENTICATED');
+    await addFirearm(phone);
+    await expect(phone.run(deleteAccount())).rejects.toThrow();
+    await sync(phone);
+    phone.connection = online;
+    await phone.signIn(ANN);
+    expect(await unsentCount(phone)).toBe(1);
+  });
+});
