@@ -56,7 +56,7 @@ export function totalsOf(purchases: Fields[]) {
   };
 }
 
-const merged = (saves: Save[]): Fields => Object.assign({}, ...saves.map(({ fields }) => fields));
+export const merged = (saves: Save[]): Fields => Object.assign({}, ...saves.map(({ fields }) => fields));
 
 export class Model {
   readonly saves: Save[] = [];

@@ -1,10 +1,12 @@
 import assert from 'node:assert';
+import { isDeepStrictEqual } from 'node:util';
 
 import { jwtDecode } from 'jwt-decode';
 
 import type { Exchange, WireReply } from '../support/exchange';
 import * as fates from '../support/fates';
 import { untilAppsWait } from '../support/world';
+import { merged } from './model';
 import type { Run, Sabotage } from './run';
 
 const isWrite = ({ line }: Exchange) => /^(?!GET)\w+ \/(firearms|purchases|profile)/.test(line);
@@ -88,11 +90,13 @@ export class Network {
     return dice.chance(rate) ? dice.pick(Object.keys(this.faults)) : null;
   }
 
-  private checkWrite(phone: number, { key, line, request }: Exchange) {
-    const save = this.run.model.carriedBy(key!)?.at(-1);
+  private checkWrite(phone: number, { key, line, body, request }: Exchange) {
+    const saves = this.run.model.carriedBy(key!) ?? [];
+    const save = saves.at(-1);
     assert(save?.phone === phone, `${line} has no key of a save made on its phone`);
     const { sub } = jwtDecode(request.headers.authorization.replace('Bearer ', ''));
     assert(this.emailByUid.get(sub!) === save.owner, `${line} was sent as another owner`);
+    assert(save.isDelete || isDeepStrictEqual(body, merged(saves)), `${line} does not carry what was saved`);
     const whole = `${line} ${request.payload}`;
     assert((this.requestByKey.get(key!) ?? whole) === whole, `${line} was altered after it had been sent`);
     this.requestByKey.set(key!, whole);
@@ -116,6 +120,7 @@ export class Network {
         const reply = await exchange.serve(request);
         if (isWrite(exchange) || reply.status >= 400)
           trace.push(`    server answers ${reply.status} to ${line.split('?')[0]}`);
+        assert(reply.status !== 404 || /^(GET|DELETE)/.test(line), `${line} was sent before what it depends on`);
         if (isWrite(exchange) && reply.status < 300) this.accepted(exchange, reply);
         if (line === 'POST /auth/email/verify') this.emailByUid.set(JSON.parse(reply.text!).uid, exchange.body.email);
         return reply;

@@ -8,7 +8,8 @@ export const seedRange = (first: number, last: number) => Array.from({ length: l
 
 /** Declares the tests for half of the seeds. Jest gives a file one core, so two files take half as long. */
 export function testSeeds(remainder: 0 | 1) {
-  const { SIMULATION_SEED: only, SIMULATION_SEEDS: count = '200' } = process.env;
+  const only = process.env.SIMULATION_SEED;
+  const count = process.env.SIMULATION_SEEDS ?? 200;
   const seeds = (only ? [Number(only)] : seedRange(1, Number(count))).filter((seed) => seed % 2 === remainder);
   if (seeds.length === 0) test.skip('no seed was asked of this half', () => {});
   for (let start = 0; start < seeds.length; start += SEEDS_PER_TEST) {

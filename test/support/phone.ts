@@ -36,10 +36,6 @@ export class Phone {
 
   constructor(private readonly world: World) {}
 
-  get isRunning() {
-    return this.process.isAlive;
-  }
-
   get session() {
     return this.store.getState().session;
   }
@@ -92,15 +88,15 @@ export class Phone {
 
   private services(process: { isAlive: boolean }): Services {
     const { time, transport, uuid } = this.world;
-    const useKeychain: Phone['beforeKeychain'] = (operation, item) => {
+    const touchKeychain: Phone['beforeKeychain'] = (operation, item) => {
       if (!process.isAlive) throw new Error('The app is dead.');
       this.beforeKeychain(operation, item);
     };
     const device: Device = {
       keychain: {
-        read: async (item) => (useKeychain('read', item), this.keychain.get(item) ?? null),
-        write: async (item, value) => (useKeychain('write', item), void this.keychain.set(item, value)),
-        remove: async (item) => (useKeychain('remove', item), void this.keychain.delete(item)),
+        read: async (item) => (touchKeychain('read', item), this.keychain.get(item) ?? null),
+        write: async (item, value) => (touchKeychain('write', item), void this.keychain.set(item, value)),
+        remove: async (item) => (touchKeychain('remove', item), void this.keychain.delete(item)),
       },
       unlock: { support: async () => 'ready', prompt: async () => true },
       passkeys: { create: async () => null, get: async () => null },

@@ -15,14 +15,14 @@ import {
   editFirearm,
   sentLike,
   unsentCount,
-  useWorld,
-} from '../support/useWorld';
+  setUpWorld,
+} from '../support/scenes';
 
 const SECRET = 'ANNSECRET';
 
 /** Bob's hidden safe and queue share the database's pages with enough of Ann's records to make them split. */
-async function useSharedPhone() {
-  const scene = await useWorld();
+async function setUpSharedPhone() {
+  const scene = await setUpWorld();
   const { phone, phoneOf, sync, world } = scene;
   const fill = async (word: string) => {
     for (let number = 0; number < 60; number++) {
@@ -55,7 +55,7 @@ async function useSharedPhone() {
   return { ...scene, otherPhone: await phoneOf(ANN), bobsSafe, tracesLeft };
 }
 
-type Scene = Awaited<ReturnType<typeof useSharedPhone>>;
+type Scene = Awaited<ReturnType<typeof setUpSharedPhone>>;
 
 const WIPES: Record<string, (scene: Scene) => Promise<unknown>> = {
   'signing out': ({ phone }) => phone.run(signOutIfSynced()),
@@ -76,7 +76,7 @@ const WIPES: Record<string, (scene: Scene) => Promise<unknown>> = {
 };
 
 test.each(Object.keys(WIPES))('%s leaves no byte of the owner, and all of another owner', async (name) => {
-  const scene = await useSharedPhone();
+  const scene = await setUpSharedPhone();
   const { phone, world } = scene;
   const sizeBefore = statSync(phone.file).size;
   await WIPES[name](scene);
@@ -96,7 +96,7 @@ test.each(Object.keys(WIPES))('%s leaves no byte of the owner, and all of anothe
 
 describe('signing out', () => {
   test('after adding offline gives the count and keeps everything until the owner agrees', async () => {
-    const { phone, phoneOf } = await useWorld();
+    const { phone, phoneOf } = await setUpWorld();
     phone.connection = offline;
     const id = await addFirearm(phone);
     await addPurchase(phone, id);
@@ -110,7 +110,7 @@ describe('signing out', () => {
   });
 
   test('stops to warn when its own sync finds that a change cannot be saved', async () => {
-    const { phone, phoneOf, world } = await useWorld();
+    const { phone, phoneOf, world } = await setUpWorld();
     const id = await addFirearm(phone);
     await world.settle();
     phone.connection = offline;
@@ -124,7 +124,7 @@ describe('signing out', () => {
   });
 
   test('ends the session on the server', async () => {
-    const { phone, server, world } = await useWorld();
+    const { phone, server, world } = await setUpWorld();
     const { accessToken: token } = phone.tokens;
     await phone.run(signOutIfSynced());
     await world.settle();
@@ -139,7 +139,7 @@ describe('signing out', () => {
     ['database', { beforeStatement: failOn('DELETE FROM owners') }],
     ['keychain', { beforeKeychain: failOn('remove') }],
   ])('does not look done when the %s fails', async (_, fault) => {
-    const { phone } = await useWorld();
+    const { phone } = await setUpWorld();
     phone.connection = offline;
     const id = await addFirearm(phone);
     Object.assign(phone, fault);
@@ -152,7 +152,7 @@ describe('signing out', () => {
 
 describe('deleting the account', () => {
   test('is never queued', async () => {
-    const { phone, world } = await useWorld();
+    const { phone, world } = await setUpWorld();
     phone.connection = inTurn(offline, online);
     await expect(phone.run(deleteAccount())).rejects.toThrow('unreachable');
     await world.pass(60_000);
@@ -161,7 +161,7 @@ describe('deleting the account', () => {
   });
 
   test('is not assumed from a plain 401', async () => {
-    const { phone, sync } = await useWorld();
+    const { phone, sync } = await setUpWorld();
     phone.connection = apiError(401, 'UNAUTHENTICATED');
     await addFirearm(phone);
     await expect(phone.run(deleteAccount())).rejects.toThrow();

@@ -4,12 +4,12 @@ import Sqlite from 'better-sqlite3';
 
 import { launch } from '../../src/redux/launch';
 import { offline, online } from '../support/fates';
-import { addFirearm, cardIds, unsentCount, useWorld } from '../support/useWorld';
+import { addFirearm, cardIds, unsentCount, setUpWorld } from '../support/scenes';
 
 const STORAGE_FAULT = { status: 'failed', fault: 'storage' };
 
 test('a database whose key is gone is rebuilt from the server under a new key', async () => {
-  const { phone, world } = await useWorld();
+  const { phone, world } = await setUpWorld();
   const id = await addFirearm(phone);
   await world.settle();
   const oldKey = phone.keychain.get('database-key');
@@ -27,7 +27,7 @@ test('a database whose key is gone is rebuilt from the server under a new key', 
 });
 
 test.each(['database-key', 'session'])('a keychain error on reading the %s loses nothing', async (failing) => {
-  const { phone, world } = await useWorld();
+  const { phone, world } = await setUpWorld();
   phone.connection = offline;
   await addFirearm(phone);
   const before = { file: readFileSync(phone.file), keychain: new Map(phone.keychain) };
@@ -49,7 +49,7 @@ test.each(['database-key', 'session'])('a keychain error on reading the %s loses
 });
 
 test('a database from a newer version is refused untouched', async () => {
-  const { phone } = await useWorld();
+  const { phone } = await setUpWorld();
   await addFirearm(phone);
   phone.kill();
   new Sqlite(phone.file).exec('PRAGMA user_version = 1000').close();

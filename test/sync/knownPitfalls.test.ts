@@ -10,14 +10,14 @@ import {
   editFirearm,
   sentLike,
   unsentCount,
-  useTwoPhones,
-  useWorld,
-} from '../support/useWorld';
+  setUpTwoPhones,
+  setUpWorld,
+} from '../support/scenes';
 
 const MINUTE = 60_000;
 
 test('deleting AB123 and adding AB123, both offline, gives a firearm with no rounds', async () => {
-  const { phone, other, firearmId, sync } = await useTwoPhones();
+  const { phone, other, firearmId, sync } = await setUpTwoPhones();
   phone.connection = offline;
   await deleteFirearm(phone, firearmId);
   const id = await addFirearm(phone, { serialNumber: 'AB123' });
@@ -28,7 +28,7 @@ test('deleting AB123 and adding AB123, both offline, gives a firearm with no rou
 });
 
 test('editing only the notes does not make a firearm a duplicate of itself', async () => {
-  const { phone, other, firearmId, sync } = await useTwoPhones();
+  const { phone, other, firearmId, sync } = await setUpTwoPhones();
   expect(await editFirearm(phone, firearmId, { notes: 'Oiled' })).toBe('saved');
   const twin = await phone.store.dispatch(saveFirearm(firearmForm({ serialNumber: 'AB123' })));
   expect(twin.outcome).toBe('duplicate-serial');
@@ -37,7 +37,7 @@ test('editing only the notes does not make a firearm a duplicate of itself', asy
 });
 
 test('a stale phone does not bring back a deleted purchase', async () => {
-  const { phone, other, purchaseId, sync } = await useTwoPhones();
+  const { phone, other, purchaseId, sync } = await setUpTwoPhones();
   await deletePurchase(phone, purchaseId);
   await sync(phone, other, phone);
   expect(await other.shows.safe()).toMatchObject([{ purchases: [], stats: { totalRounds: 0 } }]);
@@ -45,7 +45,7 @@ test('a stale phone does not bring back a deleted purchase', async () => {
 });
 
 test('a purchase logged offline for a deleted firearm is reported, and the queue goes on', async () => {
-  const { phone, other, firearmId, sync } = await useTwoPhones();
+  const { phone, other, firearmId, sync } = await setUpTwoPhones();
   other.connection = offline;
   const purchaseId = await addPurchase(other, firearmId, { boxes: 7 });
   const nextId = await addFirearm(other);
@@ -63,7 +63,7 @@ test.each([
   ['offline', offline],
   ['with its reply lost', replyLost],
 ])('a firearm added %s is stored once after a restart', async (_, fate) => {
-  const { phone, world } = await useWorld();
+  const { phone, world } = await setUpWorld();
   phone.connection = fate;
   await addFirearm(phone);
   await world.settle();
@@ -76,7 +76,7 @@ test.each([
 });
 
 test('with the clock an hour fast and then slow, every change arrives and there is no refresh loop', async () => {
-  const { phone, other, firearmId, world, sync } = await useTwoPhones();
+  const { phone, other, firearmId, world, sync } = await setUpTwoPhones();
   for (const minutesWrong of [60, -60]) {
     phone.clockError = minutesWrong * MINUTE;
     phone.sent.length = 0;

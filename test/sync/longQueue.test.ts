@@ -1,10 +1,10 @@
 import Sqlite from 'better-sqlite3';
 
 import { offline, online } from '../support/fates';
-import { addFirearm, addPurchase, editPurchase, sentLike, unsentCount, useWorld } from '../support/useWorld';
+import { addFirearm, addPurchase, editPurchase, sentLike, unsentCount, setUpWorld } from '../support/scenes';
 
-async function useQueue(length: number) {
-  const scene = await useWorld();
+async function setUpQueue(length: number) {
+  const scene = await setUpWorld();
   const { phone, world } = scene;
   phone.connection = offline;
   const firearmId = await addFirearm(phone);
@@ -20,7 +20,7 @@ async function useQueue(length: number) {
 }
 
 async function drain(length: number) {
-  const { phone, sync } = await useQueue(length);
+  const { phone, sync } = await setUpQueue(length);
   const runs = new Map<string, number>();
   phone.beforeStatement = (sql) => runs.set(sql, (runs.get(sql) ?? 0) + 1);
   await sync(phone);
@@ -53,7 +53,7 @@ test('1,000 queued writes drain with a fixed number of indexed statements each',
 });
 
 test('the owner can read and save between any two writes of a long queue', async () => {
-  const { phone, firearmId, world } = await useQueue(100);
+  const { phone, firearmId, world } = await setUpQueue(100);
   phone.foreground();
   await world.until(() => phone.sent.length > 50, phone);
   await addPurchase(phone, firearmId, { boxes: 2 });

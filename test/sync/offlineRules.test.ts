@@ -16,16 +16,16 @@ import {
   editPurchase,
   sentLike,
   unsentCount,
-  useTwoPhones,
-  useWorld,
-} from '../support/useWorld';
+  setUpTwoPhones,
+  setUpWorld,
+} from '../support/scenes';
 import { untilAppsWait } from '../support/world';
 
 const HOUR = 3_600_000;
 
 describe('a save', () => {
   test('shows on a mounted screen while the network hangs, and loses its badge once confirmed', async () => {
-    const { phone, world } = await useWorld();
+    const { phone, world } = await setUpWorld();
     const list = phone.shows.watch('firearms', { search: '', maker: null });
     phone.connection = inTurn(noReply, online);
     const id = await addFirearm(phone);
@@ -38,7 +38,7 @@ describe('a save', () => {
 
 describe('what the owner sees', () => {
   test("is the server's copy with the queued changes on top", async () => {
-    const { phone, other, firearmId, sync } = await useTwoPhones();
+    const { phone, other, firearmId, sync } = await setUpTwoPhones();
     phone.connection = when(/PATCH/, apiError(422, 'VALIDATION'));
     await editFirearm(phone, firearmId, { notes: 'Mine' });
     await editFirearm(other, firearmId, { model: 'Theirs', notes: 'Theirs' });
@@ -47,7 +47,7 @@ describe('what the owner sees', () => {
   });
 
   test("marks a card for its purchases' changes, and the safe for a queued delete", async () => {
-    const { phone, firearmId, purchaseId } = await useTwoPhones();
+    const { phone, firearmId, purchaseId } = await setUpTwoPhones();
     phone.connection = offline;
     await deletePurchase(phone, purchaseId);
     expect(await phone.shows.cards()).toMatchObject([{ syncState: 'pending', totalRounds: 0 }]);
@@ -58,7 +58,7 @@ describe('what the owner sees', () => {
 
 describe('the queue and the cache', () => {
   test('an entry that may have been sent goes again unaltered, and a later edit gets its own key', async () => {
-    const { phone, world, sync } = await useWorld();
+    const { phone, world, sync } = await setUpWorld();
     phone.connection = inTurn(replyLost, online);
     const id = await addFirearm(phone);
     await world.settle();
@@ -71,7 +71,7 @@ describe('the queue and the cache', () => {
   });
 
   test('one sync runs at a time, and a save made during it follows', async () => {
-    const { phone, world } = await useWorld();
+    const { phone, world } = await setUpWorld();
     await addFirearm(phone);
     await addFirearm(phone);
     phone.foreground();
@@ -82,7 +82,7 @@ describe('the queue and the cache', () => {
   });
 
   test('a lower version never replaces a higher one, and nothing replaces a delete', async () => {
-    const { phone, firearmId, purchaseId, sync } = await useTwoPhones();
+    const { phone, firearmId, purchaseId, sync } = await setUpTwoPhones();
     const stale = {
       firearms: (await phone.shows.firearm(firearmId)).record,
       purchases: (await phone.shows.purchase(purchaseId)).record,
@@ -101,7 +101,7 @@ describe('the queue and the cache', () => {
   });
 
   test('a purchase that arrives before its firearm is kept, hidden', async () => {
-    const { phone, phoneOf, world, sync } = await useWorld();
+    const { phone, phoneOf, world, sync } = await setUpWorld();
     const other = await phoneOf(ANN);
     const held: Exchange[] = [];
     phone.connection = when(/GET \/purchases/, (exchange) => held.push(exchange));
@@ -120,7 +120,7 @@ describe('the queue and the cache', () => {
 
 describe('a sync', () => {
   test.each(['launch', 'foreground', 'save'] as const)('starts on %s and brings the profile', async (trigger) => {
-    const { phone, other, world } = await useTwoPhones();
+    const { phone, other, world } = await setUpTwoPhones();
     await other.store.dispatch(saveProfile({ displayName: 'Alex' }));
     await world.settle();
     await (trigger === 'save' ? addFirearm(phone) : phone[trigger]());
@@ -129,7 +129,7 @@ describe('a sync', () => {
   });
 
   test('carries a profile edit that was queued offline', async () => {
-    const { phone, other, sync } = await useTwoPhones();
+    const { phone, other, sync } = await setUpTwoPhones();
     phone.connection = offline;
     await phone.store.dispatch(saveProfile({ displayName: 'Alex' }));
     await phone.launch();
@@ -142,8 +142,8 @@ describe('a sync', () => {
 
 describe('a refusal', () => {
   /** The phone's `AB123`, with a purchase, reaches the server after the other phone's. */
-  async function useCollision(firstAttempt = offline) {
-    const scene = await useWorld();
+  async function setUpCollision(firstAttempt = offline) {
+    const scene = await setUpWorld();
     const { phone, phoneOf, sync } = scene;
     const other = await phoneOf(ANN);
     phone.connection = inTurn(firstAttempt, offline);
@@ -158,7 +158,7 @@ describe('a refusal', () => {
   }
 
   test('flags the record with the reason, holds its purchases and lets the rest go on', async () => {
-    const { phone, late, unrelated } = await useCollision();
+    const { phone, late, unrelated } = await setUpCollision();
     expect(await phone.shows.firearm(late)).toMatchObject({
       syncState: 'flagged',
       refusal: { reason: 'This serial number is already in your safe.', isNewRecord: true },
@@ -168,7 +168,7 @@ describe('a refusal', () => {
   });
 
   test('is replaced by a correction, with the same method and place and a new key', async () => {
-    const { phone, other, late, sync } = await useCollision();
+    const { phone, other, late, sync } = await setUpCollision();
     const [refused] = sentLike(phone, /POST \/firearms/);
     phone.sent.length = 0;
     expect(await editFirearm(phone, late, { serialNumber: 'AB124' })).toBe('saved');
@@ -180,8 +180,20 @@ describe('a refusal', () => {
     expect((await other.shows.stats(late)).totalRounds).toBe(150);
   });
 
+  test('that is corrected during a sync is not overtaken by a further edit', async () => {
+    const { phone, late, world } = await setUpCollision();
+    await addFirearm(phone);
+    await untilAppsWait();
+    phone.sent.length = 0;
+    await editFirearm(phone, late, { serialNumber: 'AB124' });
+    await editFirearm(phone, late, { serialNumber: 'AB125' });
+    await world.settle();
+    expect(sentLike(phone, new RegExp(late)).map(({ body }) => body.serialNumber)).toEqual(['AB124', 'AB125']);
+    expect((await phone.shows.firearm(late)).syncState).toBe('synced');
+  });
+
   test('can be discarded, which takes a new firearm and its purchases away', async () => {
-    const { phone, early, late, unrelated } = await useCollision();
+    const { phone, early, late, unrelated } = await setUpCollision();
     await phone.store.dispatch(discardChange(late));
     expect(await cardIds(phone)).toEqual([early, unrelated].sort());
     expect(await phone.shows.purchases(late)).toEqual([]);
@@ -189,7 +201,7 @@ describe('a refusal', () => {
   });
 
   test("of an edit can be discarded, which brings back the server's copy", async () => {
-    const { phone, firearmId, sync } = await useTwoPhones();
+    const { phone, firearmId, sync } = await setUpTwoPhones();
     const before = await phone.shows.safe();
     await editFirearm(phone, firearmId, { acquiredOn: '2099-01-01' });
     await sync(phone);
@@ -198,7 +210,7 @@ describe('a refusal', () => {
   });
 
   test('lifts by itself once the serial is free', async () => {
-    const { phone, other, early, late, sync } = await useCollision();
+    const { phone, other, early, late, sync } = await setUpCollision();
     await deleteFirearm(other, early);
     await sync(other, phone, other);
     expect((await other.shows.stats(late)).totalRounds).toBe(150);
@@ -206,7 +218,7 @@ describe('a refusal', () => {
 
   test('leaves both phones agreeing when the first attempt arrives after the record was deleted', async () => {
     let straggler!: Exchange;
-    const { phone, other, early, late, sync } = await useCollision((exchange) => (straggler = exchange));
+    const { phone, other, early, late, sync } = await setUpCollision((exchange) => (straggler = exchange));
     await deleteFirearm(phone, late);
     await deleteFirearm(phone, early);
     await sync(phone);
@@ -218,7 +230,7 @@ describe('a refusal', () => {
 
 describe('an edit', () => {
   test('from a stale form sends only what was changed, and the later arrival wins per field', async () => {
-    const { phone, other, firearmId, sync } = await useTwoPhones();
+    const { phone, other, firearmId, sync } = await setUpTwoPhones();
     const { record: opened } = await phone.shows.firearm(firearmId);
     await editFirearm(other, firearmId, { model: 'Theirs', notes: 'Theirs' });
     await sync(other, phone);
@@ -229,7 +241,7 @@ describe('an edit', () => {
   });
 
   test('keeps a price with its currency, and boxes with rounds per box', async () => {
-    const { phone, other, firearmId, purchaseId, sync } = await useTwoPhones();
+    const { phone, other, firearmId, purchaseId, sync } = await setUpTwoPhones();
     await editPurchase(other, purchaseId, { currency: 'USD', roundsPerBox: 20 });
     await sync(other);
     await editPurchase(phone, purchaseId, { pricePerBoxMinor: 2000, boxes: 4 });
@@ -244,7 +256,7 @@ describe('an edit', () => {
 
 describe('a delete', () => {
   test('beats a late edit, and the owner is told what was not saved until they dismiss it', async () => {
-    const { phone, other, firearmId, purchaseId, sync } = await useTwoPhones();
+    const { phone, other, firearmId, purchaseId, sync } = await setUpTwoPhones();
     await deleteFirearm(other, firearmId);
     await sync(other);
     await editFirearm(phone, firearmId, { notes: 'Late' });
@@ -261,7 +273,7 @@ describe('a delete', () => {
   });
 
   test('stops a form that was open for the record from saving', async () => {
-    const { phone, other, firearmId, sync } = await useTwoPhones();
+    const { phone, other, firearmId, sync } = await setUpTwoPhones();
     await deleteFirearm(other, firearmId);
     await sync(other, phone);
     expect(await phone.store.dispatch(savePurchase(purchaseForm(firearmId)))).toMatchObject({ outcome: 'gone' });
@@ -270,7 +282,7 @@ describe('a delete', () => {
 
 describe('each owner', () => {
   test('finds their queue and form after the session expired, which another can neither see nor send', async () => {
-    const { phone, world, sync } = await useWorld();
+    const { phone, world, sync } = await setUpWorld();
     const draft = { original: {}, values: { model: 'Half typed' } };
     phone.store.dispatch(draftChanged({ screenKey: 'form', draft }));
     await phone.endSessionOnServer();
@@ -294,7 +306,7 @@ describe('each owner', () => {
   });
 
   test.each([/GET \/firearms/, /refresh/])('gets no reply to %s that was meant for the one before', async (line) => {
-    const { phone, other, world, sync } = await useTwoPhones();
+    const { phone, other, world, sync } = await setUpTwoPhones();
     await addFirearm(other);
     await world.settle();
     let arrive!: () => void;
@@ -315,7 +327,7 @@ describe('each owner', () => {
 
 describe('the session', () => {
   test('is refreshed once for a 401, however many calls meet it', async () => {
-    const { phone, world } = await useWorld();
+    const { phone, world } = await setUpWorld();
     world.time.sleep(HOUR);
     phone.clockError = -HOUR;
     await addFirearm(phone);
@@ -327,7 +339,7 @@ describe('the session', () => {
   });
 
   test('is refreshed only once per attempt when the 401 persists', async () => {
-    const { phone, sync } = await useWorld();
+    const { phone, sync } = await setUpWorld();
     phone.connection = when(/profile/, apiError(401, 'UNAUTHENTICATED'));
     await sync(phone);
     expect(sentLike(phone, /refresh/)).toHaveLength(1);
@@ -342,7 +354,7 @@ describe('the session', () => {
     ['a 403', apiError(403, 'FORBIDDEN')],
     ['a 500', apiError(500, 'INTERNAL')],
   ])('outlasts %s on refresh, and so does the waiting write', async (_, fate) => {
-    const { phone, world } = await useWorld();
+    const { phone, world } = await setUpWorld();
     world.time.sleep(HOUR);
     phone.connection = inTurn(fate, fate, online);
     await addFirearm(phone);
@@ -351,7 +363,7 @@ describe('the session', () => {
   });
 
   test('opens offline with an expired access token', async () => {
-    const { phone, firearmId, world } = await useTwoPhones();
+    const { phone, firearmId, world } = await setUpTwoPhones();
     world.time.sleep(48 * HOUR);
     phone.connection = offline;
     await phone.launch();
@@ -362,7 +374,7 @@ describe('the session', () => {
 
 describe('a full pull', () => {
   test('shows no safe, empty or partial, before its last page, and resumes after a restart', async () => {
-    const { phone, firearmId, world } = await useTwoPhones();
+    const { phone, firearmId, world } = await setUpTwoPhones();
     await addPurchase(phone, firearmId);
     await world.settle();
     const fresh = world.addPhone();
@@ -381,7 +393,7 @@ describe('a full pull', () => {
   });
 
   test('follows each sign-in', async () => {
-    const { phone, world, sync } = await useTwoPhones();
+    const { phone, world, sync } = await setUpTwoPhones();
     await phone.endSessionOnServer();
     await sync(phone);
     phone.sent.length = 0;
@@ -391,7 +403,7 @@ describe('a full pull', () => {
   });
 
   test('follows a restore, and replaces higher versions and deletes only at its end, keeping the queue', async () => {
-    const { phone, other, firearmId, purchaseId, server, sync } = await useTwoPhones();
+    const { phone, other, firearmId, purchaseId, server, sync } = await setUpTwoPhones();
     const backup = server.backUp();
     await editFirearm(phone, firearmId, { model: 'After the backup' });
     await deletePurchase(phone, purchaseId);

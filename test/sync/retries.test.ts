@@ -1,11 +1,11 @@
 import { apiError, bodyStalls, type Fate, inTurn, noReply, offline, online, portal, replyWith } from '../support/fates';
-import { addFirearm, deleteFirearm, unsentCount, useTwoPhones, useWorld } from '../support/useWorld';
+import { addFirearm, deleteFirearm, unsentCount, setUpTwoPhones, setUpWorld } from '../support/scenes';
 
 const SECOND = 1000;
 
 /** Saves a firearm over the given connection, and notes when each attempt to send it is made. */
-async function useAttempts(fate: Fate) {
-  const scene = await useWorld();
+async function setUpAttempts(fate: Fate) {
+  const scene = await setUpWorld();
   const { phone, world } = scene;
   const times: number[] = [];
   phone.connection = (exchange) => {
@@ -29,7 +29,7 @@ describe.each([
   ['JSON that is not from the API', replyWith({ status: 200, text: '{"status":"login required"}' })],
 ])('%s', (_, fate) => {
   test('keeps an add and a delete queued and unflagged until the server answers', async () => {
-    const { phone, other, firearmId, world, sync } = await useTwoPhones();
+    const { phone, other, firearmId, world, sync } = await setUpTwoPhones();
     for (const change of [() => addFirearm(phone), () => deleteFirearm(phone, firearmId)]) {
       phone.connection = fate;
       await change();
@@ -48,7 +48,7 @@ test.each([
   ['a reply that never starts', noReply],
   ['a body that stalls', bodyStalls],
 ])('%s is given up after 10 seconds', async (_, fate) => {
-  const { phone, world } = await useAttempts(inTurn(fate, online));
+  const { phone, world } = await setUpAttempts(inTurn(fate, online));
   await world.pass(10 * SECOND - 1);
   expect(phone.store.getState().sync.phase).toBe('syncing');
   await world.pass(1);
@@ -58,7 +58,7 @@ test.each([
 });
 
 test('the wait between attempts grows, is jittered and never passes 15 seconds', async () => {
-  const { world, times } = await useAttempts(offline);
+  const { world, times } = await setUpAttempts(offline);
   await world.pass(600 * SECOND);
   const waits = times.slice(1).map((time, index) => time - times[index]);
   expect(waits[0]).toBeLessThanOrEqual(SECOND);
@@ -78,7 +78,7 @@ test.each([
     3600,
   ],
 ])('a Retry-After of %s holds against saves and the foreground', async (_, fate, seconds) => {
-  const { phone, world, times, sync } = await useAttempts(inTurn(fate, online));
+  const { phone, world, times, sync } = await setUpAttempts(inTurn(fate, online));
   await addFirearm(phone);
   await sync(phone);
   await world.pass(seconds * SECOND);

@@ -1,4 +1,4 @@
-import { useServer } from '../../server/testing/useServer';
+import { startTestServer } from '../../server/testing/testServer';
 import { deleteRecord, saveFirearm, savePurchase } from '../../src/redux/edits';
 import { editedForm, firearmForm, purchaseForm } from './fields';
 import type { Phone } from './phone';
@@ -10,12 +10,17 @@ export const BOB = 'bob@example.com';
 
 const worlds: World[] = [];
 
-afterEach(() => worlds.splice(0).forEach((world) => world.close()));
+afterEach(async () => {
+  for (const world of worlds.splice(0)) {
+    world.close();
+    await world.server.close();
+  }
+});
 
 /** A world for one Jest test, with one phone on which Ann has signed in and synced. */
-export async function useWorld() {
+export async function setUpWorld() {
   const time = new Timeline();
-  const world = new World(await useServer({ now: time.now }), time);
+  const world = new World(await startTestServer({ now: time.now }), time);
   worlds.push(world);
 
   async function phoneOf(email: string) {
@@ -38,8 +43,8 @@ export async function useWorld() {
 }
 
 /** Adds a second phone of Ann's. Both hold one synced firearm with one purchase of 3 boxes of 50 at 18.00 EUR. */
-export async function useTwoPhones() {
-  const scene = await useWorld();
+export async function setUpTwoPhones() {
+  const scene = await setUpWorld();
   const firearmId = await addFirearm(scene.phone, { serialNumber: 'AB123' });
   const purchaseId = await addPurchase(scene.phone, firearmId);
   await scene.world.settle();
