@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { Modal, Portal, Text } from 'react-native-paper';
 
 import { Button } from './Button';
+import { useModalPresence } from './DialogHost';
 import { Message } from './Message';
 import { shared, space } from './theme';
 
@@ -23,6 +24,7 @@ export interface ConfirmDialogProps {
 /** Drawn in the app's own tree, because a native alert would stay above the lock screen and the cover. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, text, confirmLabel, cancelLabel = 'Cancel', isBusy, canConfirm = true, onConfirm, onCancel } = props;
+  useModalPresence();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>

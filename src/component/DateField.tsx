@@ -3,13 +3,13 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { EARLIEST_DAY, formatDay, localDay, localNoon } from '../utils/domain/dates';
+import { EARLIEST_DAY, formatDay, laterDay, localDay, localNoon } from '../utils/domain/dates';
 import type { DateFieldProps } from './dateFieldProps';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { colors, shared, space, TOUCH_TARGET } from './theme';
 
-export function DateField({ value, onChange, latest, ...frame }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, today, ...frame }: DateFieldProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   // Android opens its dialog again whenever these two change, so they keep their identity.
   const close = useCallback(() => setOpen(false), []);
@@ -51,7 +51,7 @@ export function DateField({ value, onChange, latest, ...frame }: DateFieldProps)
           accentColor={colors.brassText}
           value={localNoon(value)}
           minimumDate={localNoon(EARLIEST_DAY)}
-          maximumDate={localNoon(value > latest ? value : latest)}
+          maximumDate={localNoon(laterDay(today(), value))}
           onValueChange={pick}
           onDismiss={close}
           onError={close}

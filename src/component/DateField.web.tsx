@@ -5,7 +5,7 @@ import type { DateFieldProps } from './dateFieldProps';
 import { FieldFrame } from './FieldFrame';
 import { colors, paperTheme, RADIUS, space, TOUCH_TARGET } from './theme';
 
-export function DateField({ ref, value, onChange, latest, ...frame }: DateFieldProps): ReactElement {
+export function DateField({ ref, value, onChange, today, ...frame }: DateFieldProps): ReactElement {
   return (
     <FieldFrame {...frame}>
       <input
@@ -14,7 +14,7 @@ export function DateField({ ref, value, onChange, latest, ...frame }: DateFieldP
         aria-label={frame.label}
         value={value}
         min={EARLIEST_DAY}
-        max={latest}
+        max={today()}
         onChange={(event) => onChange(event.target.value)}
         style={inputStyle}
       />

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Icon } from './Icon';
@@ -19,6 +19,10 @@ interface Props {
 
 /** One line of feedback beside the control that it is about. */
 export function Message({ tone, text }: Props): ReactElement | null {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text]);
   if (!text) return null;
   const { icon, color } = TONES[tone];
   return (

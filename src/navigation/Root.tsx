@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { AppState, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { Cover } from '../component/Cover';
+import { DialogHost } from '../component/DialogHost';
 import { shared } from '../component/theme';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { appStateChanged, launch } from '../redux/launch';
@@ -48,9 +48,9 @@ export function Root(): ReactElement {
     <View style={shared.fill}>
       <View aria-hidden={isCovered} collapsable={false} style={shared.fill}>
         {/* Dialogs open in this host, which keeps them under the cover. */}
-        <Portal.Host>
+        <DialogHost>
           <SessionSwitch />
-        </Portal.Host>
+        </DialogHost>
       </View>
       {isCovered && <Cover />}
     </View>

@@ -17,9 +17,9 @@ import { useFirearmQuery, usePurchasesInfiniteQuery, useStatsQuery } from '../re
 import { alsoRemoved, firearmTitle } from '../utils/domain/wording';
 import { ConfirmedAction } from './parts/ConfirmedAction';
 import { Notices } from './parts/Notices';
-import { pagedList } from './parts/pagedList';
 import { RefusalBanner } from './parts/RefusalBanner';
 import { Unavailable } from './parts/Unavailable';
+import { usePagedList } from './parts/usePagedList';
 import { useReveal } from './parts/useReveal';
 
 const TITLE = 'Firearm';
@@ -30,6 +30,7 @@ export function FirearmDetailScreen({ navigation, route }: OwnerScreenProps<'Fir
   const firearm = useFirearmQuery(firearmId);
   const stats = useStatsQuery(firearmId);
   const purchases = usePurchasesInfiniteQuery(firearmId);
+  const list = usePagedList(purchases);
   const [isRevealed, setRevealed] = useReveal();
   const openPurchase = useCallback(
     (purchaseId?: string) => navigation.navigate('PurchaseForm', { firearmId, purchaseId }),
@@ -42,14 +43,11 @@ export function FirearmDetailScreen({ navigation, route }: OwnerScreenProps<'Fir
   }
   const { record, syncState, refusal } = firearm.data;
   const { purchaseCount } = stats.data;
+  const edit = (): void => navigation.navigate('FirearmForm', { firearmId });
 
   const actions = (
     <>
-      <IconButton
-        label="Edit"
-        icon="pencil-outline"
-        onPress={() => navigation.navigate('FirearmForm', { firearmId })}
-      />
+      <IconButton label="Edit" icon="pencil-outline" onPress={edit} />
       <ConfirmedAction
         title="Delete this firearm?"
         text={`${firearmTitle(record)} will be deleted.${alsoRemoved(purchaseCount)}`}
@@ -65,7 +63,7 @@ export function FirearmDetailScreen({ navigation, route }: OwnerScreenProps<'Fir
       <FirearmHeader firearm={record} syncState={syncState} isRevealed={isRevealed} onReveal={setRevealed} />
       <StatsRow {...stats.data} />
       <View style={styles.aboveList}>
-        <RefusalBanner refusal={refusal} purchaseCount={purchaseCount} />
+        <RefusalBanner refusal={refusal} purchaseCount={purchaseCount} onCorrect={edit} />
         <Notices />
         <SectionTitle>Purchases</SectionTitle>
       </View>
@@ -80,7 +78,7 @@ export function FirearmDetailScreen({ navigation, route }: OwnerScreenProps<'Fir
       footer={<Button label="Add purchase" icon="plus" onPress={() => openPurchase()} />}
     >
       <FlatList
-        {...pagedList(purchases)}
+        {...list}
         testID="purchases"
         renderItem={({ item }) => <PurchaseRow {...item} onOpen={openPurchase} />}
         ListHeaderComponent={header}

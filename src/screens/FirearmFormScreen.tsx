@@ -64,7 +64,7 @@ function FirearmForm({ navigation, existing }: Props & { existing?: RecordView<F
         {(field) => <TextField {...field} label="Serial number" kind="capitals" />}
       </Field>
       <Field control={control} name="acquiredOn">
-        {(field) => <DateField {...field} label="Acquisition date" latest={today()} />}
+        {(field) => <DateField {...field} label="Acquisition date" today={today} />}
       </Field>
       <FixedField label="Condition" value="New" />
       <Field control={control} name="notes">

@@ -57,7 +57,7 @@ function PurchaseForm({ title, firearm, existing, lastCurrency, goBack }: FormPr
     <FormScreen title={title} onSave={save} summary={<Total control={control} />}>
       <RefusalBanner refusal={existing?.refusal} onDiscarded={close} />
       <FixedField label="Firearm" value={firearmTitle(firearm)} />
-      <PurchaseInputs control={control} firearm={firearm} today={today()} />
+      <PurchaseInputs control={control} firearm={firearm} today={today} />
       {existing && (
         <ConfirmedAction
           title="Delete this purchase?"

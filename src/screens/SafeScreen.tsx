@@ -20,7 +20,7 @@ import { selectSync } from '../redux/syncSlice';
 import { FIREARM_MAKERS, type FirearmMaker, MAKER_NAMES } from '../utils/domain/catalog';
 import { count } from '../utils/domain/wording';
 import { Notices } from './parts/Notices';
-import { pagedList } from './parts/pagedList';
+import { usePagedList } from './parts/usePagedList';
 
 const FILTERS = ['ALL', ...FIREARM_MAKERS] as const;
 const FILTER_NAMES = { ALL: 'All', ...MAKER_NAMES };
@@ -40,7 +40,7 @@ export function SafeScreen({ navigation }: OwnerScreenProps<'Safe'>): ReactEleme
   const [maker, setMaker] = useState<FirearmMaker | 'ALL'>('ALL');
   const { data: overview } = useOverviewQuery();
   const firearms = useFirearmsInfiniteQuery({ search, maker: maker === 'ALL' ? null : maker });
-  const list = pagedList(firearms);
+  const list = usePagedList(firearms);
   const { isLoaded = false, hasFirearms = false, unsentCount = 0, flagged = [] } = overview ?? {};
 
   const openFirearm = useCallback(
@@ -91,17 +91,21 @@ export function SafeScreen({ navigation }: OwnerScreenProps<'Safe'>): ReactEleme
       status={<SyncBadge state={unsentCount > 0 ? 'pending' : 'synced'} />}
       actions={<IconButton label="Settings" icon="lock-outline" onPress={() => navigation.navigate('Settings')} />}
     >
-      <FlatList
-        {...list}
-        testID="firearms"
-        renderItem={({ item }) => <FirearmCard {...item} onOpen={openFirearm} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={whenEmpty()}
-        ListFooterComponent={isLoaded ? null : <FirstSync />}
-        ListFooterComponentStyle={styles.footer}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      />
+      {firearms.isLoading ? (
+        <Loading />
+      ) : (
+        <FlatList
+          {...list}
+          testID="firearms"
+          renderItem={({ item }) => <FirearmCard {...item} onOpen={openFirearm} />}
+          ListHeaderComponent={header}
+          ListEmptyComponent={whenEmpty()}
+          ListFooterComponent={isLoaded ? null : <FirstSync />}
+          ListFooterComponentStyle={styles.footer}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
       <FloatingButton label="Add firearm" icon="plus" onPress={() => navigation.navigate('FirearmForm', {})} />
     </Screen>
   );

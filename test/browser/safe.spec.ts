@@ -41,16 +41,16 @@ test('long lists scroll to their end', async ({ app }) => {
   await Promise.all(Array.from({ length: 59 }, () => [addFirearm(account), addPurchase(account, oldest.id)]).flat());
   await app.foreground();
 
-  const scrollTo = (text: string) =>
+  // Not by the wheel: react-native-web draws more rows when the browser is idle, and endless input leaves it no idle time.
+  const scrollTo = (list: string, text: string) =>
     expect(async () => {
-      await app.page.mouse.move(200, 500);
-      await app.page.mouse.wheel(0, 1500);
+      await app.page.getByTestId(list).evaluate((element) => (element.scrollTop += 1500));
       await expect(app.text(text)).toBeVisible({ timeout: 100 });
     }).toPass({ intervals: [50] });
-  await scrollTo('Oldest');
+  await scrollTo('firearms', 'Oldest');
   await app.text('Oldest').click();
   await expect(app.stats()).toContainText(/9000\s+rounds3240\.00 EUR/);
-  await scrollTo('First shop');
+  await scrollTo('purchases', 'First shop');
   await app.tap('Back');
   await expect(app.text('Oldest')).toBeInViewport();
 });

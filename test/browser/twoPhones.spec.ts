@@ -39,7 +39,7 @@ test('a duplicate serial is flagged at sync, and correcting it sends its purchas
   const account = await app.account();
   expect((await pullAll(account, 'purchases')).items).toEqual([]);
 
-  await second.tap('Edit');
+  await second.tap('Correct it');
   await second.fill({ 'Serial number': 'AB124' });
   await second.save();
   await second.synced();

@@ -16,7 +16,7 @@ import { Field } from './Field';
 interface Props {
   control: Control<PurchaseValues, unknown, PurchaseFields>;
   firearm: FirearmFields;
-  today: Day;
+  today(): Day;
 }
 
 export function PurchaseInputs({ control, firearm, today }: Props): ReactElement {
@@ -70,7 +70,7 @@ export function PurchaseInputs({ control, firearm, today }: Props): ReactElement
           <DateField
             {...field}
             label="Purchase date"
-            latest={today}
+            today={today}
             warning={purchaseDateWarning(field.value, firearm)}
           />
         )}

@@ -13,6 +13,8 @@ interface Props {
   refusal: Refusal | null | undefined;
   /** The purchases that go with the record if it is removed. */
   purchaseCount?: number;
+  /** Given where the record's form is another screen. */
+  onCorrect?(): void;
   onDiscarded?(): void;
 }
 
@@ -21,12 +23,13 @@ function consequence({ isNewRecord }: Refusal, purchaseCount: number): string {
   return `This record was never synced, so it will be removed.${alsoRemoved(purchaseCount)}`;
 }
 
-export function RefusalBanner({ refusal, purchaseCount = 0, onDiscarded }: Props): ReactElement | null {
+export function RefusalBanner({ refusal, purchaseCount = 0, onCorrect, onDiscarded }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   if (!refusal) return null;
   return (
     <Banner tone="error" text={refusal.reason}>
-      <Hint>This change is not synced. Correct it and save, or discard it.</Hint>
+      <Hint>This change is not synced. Correct it or discard it.</Hint>
+      {onCorrect && <Button label="Correct it" tone="outlined" onPress={onCorrect} />}
       <ConfirmedAction
         title="Discard this change?"
         text={consequence(refusal, purchaseCount)}

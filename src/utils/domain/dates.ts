@@ -22,6 +22,11 @@ export function tomorrowInUtc(instant: number): Day {
   return moment.utc(instant).add(1, 'day').format(DAY_FORMAT);
 }
 
+/** The last day that a form accepts. One already saved stays valid: it may come from a time zone that is ahead. */
+export function laterDay(today: Day, saved: Day = today): Day {
+  return saved > today ? saved : today;
+}
+
 export function formatDay(day: Day): string {
   return moment.utc(day, DAY_FORMAT, true).format('D MMM YYYY');
 }

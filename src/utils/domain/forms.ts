@@ -1,7 +1,7 @@
 import { type AmmoMaker, type BulletType, type FirearmMaker, isSameCaliber } from './catalog';
 import { COUNTRIES, findCountry } from './countries';
 import { CURRENCIES, findCurrency } from './currencies';
-import { type Day, formatDay } from './dates';
+import { type Day, formatDay, laterDay } from './dates';
 import { formatAmount, parsePrice } from './money';
 import { parseNumber } from './numerals';
 import {
@@ -41,9 +41,6 @@ export function toFirearmValues(firearm: Partial<FirearmFields>): FirearmValues 
   const { manufacturer = 'CZ', model = '', caliber = '', serialNumber = '', acquiredOn = '', notes } = firearm;
   return { manufacturer, model, caliber, serialNumber, acquiredOn, notes: notes ?? '' };
 }
-
-/** A day that is already saved stays valid: it may have been entered in a time zone that is ahead. */
-const laterDay = (today: Day, saved: Day = today): Day => (saved > today ? saved : today);
 
 export function readFirearmForm(values: FirearmValues, today: Day, savedDay?: Day): Checked<FirearmFields> {
   return checkFirearm(values, laterDay(today, savedDay));

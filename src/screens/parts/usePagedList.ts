@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { FlatListProps } from 'react-native';
+
+import type { Listed } from '../../redux/ledgerQueries';
+
+type Row = Listed<{ id: string }>;
+
+interface PagedRead<T> {
+  data?: { pages: T[][] };
+  isError: boolean;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+}
+
+/** The props that make a FlatList show a paged read. After a failed read it shows no rows rather than old totals. */
+export function usePagedList<T extends Row>(read: PagedRead<T>): Omit<FlatListProps<T>, 'renderItem'> {
+  const { data, isError, isFetching, hasNextPage, fetchNextPage } = read;
+  const rows = useMemo(() => (isError ? [] : (data?.pages.flat() ?? [])), [data, isError]);
+
+  // A list reports its end only once, and a request made during another read is dropped, so the wish is kept.
+  const [endReachedAt, setEndReachedAt] = useState<number | null>(null);
+  const isNextPageDue = endReachedAt === rows.length && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isNextPageDue) fetchNextPage();
+  }, [isNextPageDue, rows.length, fetchNextPage]);
+
+  return {
+    data: rows,
+    keyExtractor: ({ record }) => record.id,
+    onEndReached: () => setEndReachedAt(rows.length),
+    onEndReachedThreshold: 1,
+    initialNumToRender: 6,
+    windowSize: 5,
+  };
+}
