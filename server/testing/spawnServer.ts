@@ -10,7 +10,7 @@ import { httpTransport } from './http';
 
 type Environment = Record<string, string>;
 
-const CLI = ['--import', 'tsx', 'server/cli.ts'];
+const CLI = ['bin/firearm-register.js'];
 
 /** Passes on none of the developer's own settings, so that a test can never reach their data or mail server. */
 const processOptions = (env: Environment) => ({
