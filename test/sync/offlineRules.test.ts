@@ -181,15 +181,18 @@ describe('a refusal', () => {
   });
 
   test('that is corrected during a sync is not overtaken by a further edit', async () => {
-    const { phone, late, world } = await setUpCollision();
+    const { phone, firearmId, world } = await setUpTwoPhones();
+    await editFirearm(phone, firearmId, { acquiredOn: '2099-01-01' });
+    await world.settle();
     await addFirearm(phone);
     await untilAppsWait();
-    phone.sent.length = 0;
-    await editFirearm(phone, late, { serialNumber: 'AB124' });
-    await editFirearm(phone, late, { serialNumber: 'AB125' });
+    await editFirearm(phone, firearmId, { acquiredOn: '2020-01-01' });
+    await editFirearm(phone, firearmId, { acquiredOn: '2021-01-01' });
     await world.settle();
-    expect(sentLike(phone, new RegExp(late)).map(({ body }) => body.serialNumber)).toEqual(['AB124', 'AB125']);
-    expect((await phone.shows.firearm(late)).syncState).toBe('synced');
+    expect(await phone.shows.firearm(firearmId)).toMatchObject({
+      record: { acquiredOn: '2021-01-01' },
+      syncState: 'synced',
+    });
   });
 
   test('can be discarded, which takes a new firearm and its purchases away', async () => {
