@@ -25,6 +25,8 @@ const readPurchase = (typed) => readPurchaseForm(purchaseValues(typed), TODAY);
 describe('the firearm form', () => {
   test.each([
     [' ab123 ', 'AB123'],
+    ['\u202aAB123\u202c', 'AB123'],
+    ['ａｂ１２３', 'AB123'],
     ['0012345', '0012345'],
     ['\u200bab123\ufeff', 'AB123'],
   ])('saves the serial %j as %s', (serialNumber, expected) => {

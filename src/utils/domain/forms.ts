@@ -21,8 +21,8 @@ import { costOf, roundsOf } from './stats';
 /** A form holds what was typed, as text, under the name of the field that it becomes. */
 type Typed<Fields> = Record<keyof Fields, string>;
 
-export type ProfileValues = Typed<Omit<ProfileFields, 'appLock'>>;
-export type FirearmValues = Typed<Omit<FirearmFields, 'condition'>> & { manufacturer: FirearmMaker };
+type ProfileValues = Typed<Omit<ProfileFields, 'appLock'>>;
+type FirearmValues = Typed<Omit<FirearmFields, 'condition'>> & { manufacturer: FirearmMaker };
 export type PurchaseValues = Typed<PurchaseFields> & { manufacturer: AmmoMaker; bulletType: BulletType };
 
 export function toProfileValues({ displayName = '', country }: Partial<ProfileFields>): ProfileValues {
@@ -66,7 +66,7 @@ export function toPurchaseValues(purchase: Partial<PurchaseFields>): PurchaseVal
 }
 
 /** Text that is no whole number is passed on as it is, for the schema to refuse with the field's own message. */
-function wholeNumber(typed: string): number | string | null {
+function readCount(typed: string): number | string | null {
   if (typed.trim() === '') return null;
   const number = parseNumber(typed, 0);
   return number.ok ? number.scaled : typed;
@@ -78,7 +78,7 @@ function currencyCode(typed: string): string {
 }
 
 function quantityOf({ boxes, roundsPerBox }: PurchaseValues): Record<string, unknown> {
-  return { boxes: wholeNumber(boxes), roundsPerBox: wholeNumber(roundsPerBox) };
+  return { boxes: readCount(boxes), roundsPerBox: readCount(roundsPerBox) };
 }
 
 export function readPurchaseForm(values: PurchaseValues, today: Day, savedDay?: Day): Checked<PurchaseFields> {
@@ -88,7 +88,7 @@ export function readPurchaseForm(values: PurchaseValues, today: Day, savedDay?: 
     {
       ...values,
       ...quantityOf(values),
-      grain: wholeNumber(values.grain),
+      grain: readCount(values.grain),
       // Any price will do for one that cannot be read: it lets the schema ask for a missing currency.
       pricePerBoxMinor: price.ok ? price.minor : 0,
       currency: price.ok && price.minor === null ? null : currency,

@@ -2,7 +2,7 @@ import { type Currency, findCurrency } from './currencies';
 import { type NumberFault, parseNumber, toPlainNumerals } from './numerals';
 
 export const MAX_PRICE_MINOR = 999_999_999;
-export const MAX_PRICE_LENGTH = 40;
+const MAX_PRICE_LENGTH = 40;
 export const CURRENCY_NEEDED = 'Choose a currency for this price.';
 
 export type ParsedPrice = { ok: true; minor: number | null } | { ok: false; message: string };
@@ -26,12 +26,24 @@ const OTHER_SIGNS: Record<string, string[]> = {
 /** A sign, the number, and a sign again. */
 const PRICE_PARTS = /^([^\d-]*?[^\d\s.,-]\.?)?\s?([-\d.,' ]*?\d[.,]?)\s?([^\d\s.,-]\D*)?$/;
 
+/** After a code or a symbol (USD.99, ₹.450) a point may be a decimal mark or, as in Rs.450, end an abbreviation. */
+const UNCLEAR_POINT = /([a-z]{3}|[$¢-¥\u20a0-\u20cf])\.\d/i;
+
 const refuse = (message: string): ParsedPrice => ({ ok: false, message });
 const signKey = (sign: string): string => sign.normalize('NFKC').replace(/[.\s]/g, '').toUpperCase();
 
 function isSignOf({ code, symbol }: Currency, sign: string): boolean {
   const withCountry = [code, code.slice(0, 2), code.slice(0, 1)].map((prefix) => prefix + symbol);
   return [code, symbol, ...withCountry, ...(OTHER_SIGNS[code] ?? [])].some((own) => signKey(own) === signKey(sign));
+}
+
+/** Price tags' shorthand: 18€50, a dash for no cents (18,- or 18:-), and $.99. */
+function spellOutShorthand(price: string): string {
+  return price
+    .replace(/^(\d+)€(\d\d)$/, '$1.$2€')
+    .replace(/(\d[.,])-+(?![-\d])/, (_, whole: string) => `${whole}00`)
+    .replace(/(\d)[:/]-+(?![-\d])/, '$1')
+    .replace(/([$€£])(?=\.\d\d?(?!\d))/, '$1 0');
 }
 
 function explain(fault: NumberFault, amount: string, { code, decimals }: Currency): string {
@@ -43,7 +55,7 @@ function explain(fault: NumberFault, amount: string, { code, decimals }: Currenc
     case 'ambiguous':
       return (
         `Is the ${amount.includes(',') ? 'comma' : 'point'} in ${amount} a thousands or a decimal mark? ` +
-        `Type ${amount.replace(/\D/g, '')}, or use at most 2 decimals.`
+        `Type ${amount.replace(/\D/g, '')}, or use ${decimals === 0 ? 'no' : 'at most 2'} decimals.`
       );
     case 'malformed':
       return `Enter the price as a number, such as ${formatAmount(18 * 10 ** decimals, code)}.`;
@@ -58,15 +70,8 @@ export function parsePrice(text: string, currencyCode: string | null): ParsedPri
   const currency = findCurrency(currencyCode ?? '');
   if (!currency) return refuse(CURRENCY_NEEDED);
 
-  const spelledOut = plain
-    // French price tags put the sign where the decimal mark goes: 18€50.
-    .replace(/^(\d+)€(\d\d)$/, '$1.$2€')
-    // A dash stands for no cents: 18,- or 18:-
-    .replace(/(\d[.,])-+/, (_, whole: string) => `${whole}00`)
-    .replace(/(\d)[:/]-+/, '$1')
-    // A point after a symbol is a decimal mark ($.99); after letters it ends an abbreviation (Rs.450).
-    .replace(/([$¢-¥\u20a0-\u20cf])\.(?=\d)/, '$1 0.');
-  const parts = PRICE_PARTS.exec(spelledOut);
+  const spelledOut = spellOutShorthand(plain);
+  const parts = UNCLEAR_POINT.test(spelledOut) ? null : PRICE_PARTS.exec(spelledOut);
   if (!parts) return refuse(explain(plain.startsWith('-') ? 'negative' : 'malformed', plain, currency));
   const [, before, amount = '', after] = parts;
   const foreignSign = [before, after].find((sign) => sign && !isSignOf(currency, sign));

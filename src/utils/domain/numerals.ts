@@ -1,5 +1,7 @@
+import { asItLooks } from './text';
+
 export type NumberFault = 'malformed' | 'negative' | 'ambiguous' | 'too-precise';
-export type ParsedNumber = { ok: true; scaled: number } | { ok: false; fault: NumberFault };
+type ParsedNumber = { ok: true; scaled: number } | { ok: false; fault: NumberFault };
 
 /** The zero of each script that phone keypads type digits in: Arabic, Persian, Devanagari, Bengali, Thai, Burmese. */
 const NATIVE_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
@@ -9,10 +11,8 @@ const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$|^[1-9]\d?([., ])(\d{2}\3)+
 
 /** Rewrites digits, spaces and marks of other scripts and keyboards as their ASCII twins. */
 export function toPlainNumerals(text: string): string {
-  return text
+  return asItLooks(text)
     .replace(/[’‘´`\u066c]/g, "'")
-    .replace(/[\uff01-\uffe6]/g, (fullWidth) => fullWidth.normalize('NFKC'))
-    .replace(/[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/\u066b/g, '.')
     .replace(/[−–—]/g, '-')
     .replace(/[\u0660-\u1049]/g, (character) => {
@@ -33,10 +33,11 @@ export function parseNumber(text: string, decimals: number): ParsedNumber {
   if (/^-\s?[\d.,]/.test(plain)) return { ok: false, fault: 'negative' };
   if (!/\d/.test(plain)) return { ok: false, fault: 'malformed' };
 
-  const couldBeThousands = /^[1-9]\d{0,2}[.,]\d{3}$/.test(plain);
-  if (couldBeThousands && decimals > 0 && decimals < 3) return { ok: false, fault: 'ambiguous' };
+  // One mark before three digits groups them where there are no decimals, and is decimal where there are three.
+  const couldBeThousands = /^[1-9]\d*[.,]\d{3}$/.test(plain);
+  const isWhole = GROUPED.test(plain) && (!couldBeThousands || decimals === 0);
+  if (couldBeThousands && !isWhole && decimals < 3) return { ok: false, fault: 'ambiguous' };
 
-  const isWhole = GROUPED.test(plain) && !(couldBeThousands && decimals >= 3);
   const [, whole = plain, mark, fraction = ''] = (isWhole ? null : /^(.*)([.,])(\d*)$/.exec(plain)) ?? [];
   if (!/^\d*$/.test(whole) && (!GROUPED.test(whole) || (mark && whole.includes(mark)))) {
     return { ok: false, fault: 'malformed' };

@@ -6,7 +6,7 @@ import { findCurrency } from './currencies';
 import { type Day, EARLIEST_DAY } from './dates';
 import { CURRENCY_NEEDED, MAX_PRICE_MINOR } from './money';
 import { toPlainNumerals } from './numerals';
-import { nullableText, text } from './text';
+import { asItLooks, nullableText, text } from './text';
 
 export type FieldErrors = Record<string, string>;
 export type Checked<T> = { ok: true; value: T } | { ok: false; fields: FieldErrors };
@@ -31,9 +31,6 @@ function nullableCode(find: (code: string) => unknown, error: string): z.ZodType
     .nullish()
     .transform((code) => code || null);
 }
-
-/** Pasted serials carry invisible characters, which would hide a duplicate. */
-const tidySerial = (typed: string): string => typed.replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '').toUpperCase();
 
 export const idSchema = z.guid({ error: 'This must be a UUID.' }).toLowerCase();
 
@@ -66,7 +63,7 @@ const firearmSchema = z.object({
   manufacturer: z.enum(FIREARM_MAKERS, { error: 'Choose CZ or Smith & Wesson.' }),
   model: text({ label: 'Model', min: 1, max: 60 }),
   caliber,
-  serialNumber: text({ label: 'Serial number', min: 3, max: 30, tidy: tidySerial }),
+  serialNumber: text({ label: 'Serial number', min: 3, max: 30, tidy: (typed) => asItLooks(typed).toUpperCase() }),
   acquiredOn: day('Acquisition date'),
   condition: z.literal('NEW', { error: 'Condition must be NEW.' }).default('NEW'),
   notes,

@@ -3,6 +3,14 @@ import { z } from 'zod';
 /** Control characters, and surrogate halves, which cannot be stored as UTF-8. */
 const UNPRINTABLE = /[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/u;
 
+/** Soft hyphens, zero-width characters and direction marks, which come along unseen with pasted text. */
+const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** For serials and numbers, where text that looks the same must be the same. Full-width forms become ASCII. */
+export function asItLooks(typed: string): string {
+  return typed.replace(INVISIBLE, '').replace(/[\uff01-\uffe6]/g, (fullWidth) => fullWidth.normalize('NFKC'));
+}
+
 interface TextRule {
   label: string;
   max: number;
