@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../src/utils/domain/protocol';
+import type { ErrorBody, ErrorCode } from '../src/utils/domain/protocol';
 import type { Checked, FieldErrors } from '../src/utils/domain/schemas';
 
 /** A request that the API turns down. Any other error is the server's fault, and its text is never sent. */
@@ -6,7 +6,7 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { fields?: FieldErrors; retryAfterSeconds?: number } = {},
+    readonly details: Pick<ErrorBody, 'fields' | 'isUnknownRoute'> & { retryAfterSeconds?: number } = {},
   ) {
     super(message);
   }

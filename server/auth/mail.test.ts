@@ -57,3 +57,12 @@ test('a failing mail server is a 500, logged without the address', async () => {
   expect(server.logged).toEqual([expect.stringContaining('POST /auth/email/start: Error EENVELOPE')]);
   expect(server.logged[0]).not.toContain('busy@');
 });
+
+test('a mail that fails leaves the earlier code good', async () => {
+  const email = 'flaky@example.com';
+  await start(email);
+  const [, code] = /code is (\d{8})/.exec(inbox.at(-1).message);
+  REJECTED[email] = 451;
+  expect(await outcome(start(email))).toBe('500 INTERNAL');
+  expect(await outcome(server.call('POST', '/auth/email/verify', { body: { email, code } }))).toBe('200');
+});

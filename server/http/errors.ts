@@ -8,6 +8,8 @@ import { timestamp } from '../time';
 import { API_HEADERS } from './headers';
 import { BODY_LIMIT } from './input';
 
+type ErrorHandler = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void;
+
 const UNREADABLE: ErrorBody = { code: 'BAD_REQUEST', message: 'The request is malformed, or its body is not JSON.' };
 
 function toRefusal(error: FastifyError): Refusal {
@@ -24,18 +26,19 @@ function describeFault({ name, code = '', message, stack = '' }: FastifyError, r
   return `${timestamp(Date.now())} ${request.method} ${request.routeOptions.url}: ${name} ${code}${frames.join('')}`;
 }
 
-export function createErrorHandler(log: (line: string) => void) {
-  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
+export function createErrorHandler(log: (line: string) => void): ErrorHandler {
+  return (error, request, reply) => {
     const { code, message, details } = toRefusal(error);
     if (code === 'INTERNAL') log(describeFault(error, request));
-    if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-    const body: ErrorBody = { code, message, fields: details.fields };
+    const { retryAfterSeconds, ...extra } = details;
+    if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+    const body: ErrorBody = { code, message, ...extra };
     reply.code(ERROR_STATUS[code]).headers(API_HEADERS).send(body);
   };
 }
 
 export async function refuseUnknownRoute(): Promise<never> {
-  throw new Refusal('NOT_FOUND', 'There is no such route.');
+  throw new Refusal('NOT_FOUND', 'There is no such route.', { isUnknownRoute: true });
 }
 
 /** For bytes that Node could not parse as HTTP, where there is no reply object to use. */

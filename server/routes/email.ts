@@ -22,8 +22,10 @@ export function emailRoutes(api: FastifyInstance, services: Services): void {
   api.post('/auth/email/start', PUBLIC, async (request, reply) => {
     const { email } = parse(startSchema, bodyOf(request));
     const code = randomCode();
-    await store.codes.replace(email, code, clientAddressOf(request));
+    await store.codes.allowSend(email, clientAddressOf(request));
     await sendCode(email, code);
+    // Only now, so that a mail that fails does not end the code that the owner already has.
+    await store.codes.replace(email, code);
     reply.code(204);
   });
 

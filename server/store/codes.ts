@@ -6,8 +6,10 @@ export const CODE_LIFETIME = 10 * MINUTE;
 const TRIES_PER_CODE = 5;
 
 export interface Codes {
+  /** Counts a send, or refuses one over the limits. */
+  allowSend(email: string, clientAddress: string): Promise<void>;
   /** Makes this the address's only code. */
-  replace(email: string, code: string, clientAddress: string): Promise<void>;
+  replace(email: string, code: string): Promise<void>;
   /** Uses up a right code, and counts a wrong one. */
   redeem(email: string, code: string): Promise<boolean>;
 }
@@ -32,12 +34,16 @@ export function createCodes(context: StoreContext): Codes {
   const codeHash = (email: string, code: string): string => keyedHash('code', `${email} ${code}`);
 
   return {
-    replace: (email, code, clientAddress) =>
+    allowSend: (email, clientAddress) =>
       commit(() => {
         sendsByClient.refuseIfSpent(clientAddress);
         sendsToAddress.refuseIfSpent(email);
         sendsByClient.spend(clientAddress);
         sendsToAddress.spend(email);
+      }),
+
+    replace: (email, code) =>
+      commit(() => {
         prune.run(now());
         insert.run(emailHash(email), codeHash(email, code), TRIES_PER_CODE, now() + CODE_LIFETIME);
       }),

@@ -27,6 +27,8 @@ export interface ErrorBody {
   code: ErrorCode;
   message: string;
   fields?: FieldErrors;
+  /** Tells a path that the server lacks, as behind a misconfigured proxy, from a record that it lacks. */
+  isUnknownRoute?: true;
 }
 
 export interface Tokens {
