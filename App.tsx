@@ -8,7 +8,7 @@ import { paperTheme } from './src/component/theme';
 import { Root } from './src/navigation/Root';
 import type { Services } from './src/redux/runtime';
 import { createStore } from './src/redux/store';
-import type { Clock } from './src/utils/api/http';
+import type { Clock } from './src/utils/api/clock';
 import { device } from './src/utils/device';
 import { apiUrl } from './src/utils/device/apiUrl';
 import { openDatabase } from './src/utils/offline/openDatabase';

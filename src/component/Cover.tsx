@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Dial } from './DoorScreen';
+import { Dial } from './Dial';
 import { colors } from './theme';
 
 /** An opaque sheet over the whole app, for the app switcher and the moment of starting. */

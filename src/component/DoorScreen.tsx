@@ -1,19 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import dial from '../../assets/dial.png';
+import { Dial } from './Dial';
 import { colors, shared, space } from './theme';
 
 interface Props {
   title: string;
   text: string;
   children?: ReactNode;
-}
-
-export function Dial(): ReactElement {
-  return <Image source={dial} style={styles.dial} aria-hidden />;
 }
 
 /** The closed safe, seen from outside: for screens that come before any record is shown. */
@@ -39,7 +35,6 @@ export function DoorScreen({ title, text, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   door: { flex: 1, backgroundColor: colors.graphite },
   statement: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.l, padding: space.xl },
-  dial: { width: 144, height: 144 },
   title: { color: colors.onGraphite, textAlign: 'center' },
   text: { color: colors.onGraphiteMuted, textAlign: 'center' },
   actions: { gap: space.m, padding: space.xl, paddingTop: space.m },

@@ -10,7 +10,7 @@ import { maskSerial } from '../utils/domain/serial';
 import type { CardStats } from '../utils/domain/stats';
 import { count } from '../utils/domain/wording';
 import { PressableSheet } from './PressableSheet';
-import { Hint } from './Section';
+import { Hint } from './Hint';
 import { SyncBadge } from './SyncBadge';
 import { colors, shared, space } from './theme';
 

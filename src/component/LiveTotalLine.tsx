@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import type { LiveTotal } from '../utils/domain/forms';
 import { formatMoney } from '../utils/domain/money';
 import { count } from '../utils/domain/wording';
-import { Hint } from './Section';
+import { Hint } from './Hint';
 import { shared } from './theme';
 
 export function LiveTotalLine({ rounds, costMinor, currency }: LiveTotal): ReactElement {

@@ -17,7 +17,10 @@ export function LostChangesBanner({ changes, onDismiss }: Props): ReactElement |
   const last = changes.at(-1);
   if (!last) return null;
   return (
-    <Banner tone="error" text="Not saved, because the record or its firearm was deleted on another phone:">
+    <Banner
+      tone="error"
+      text="Not saved, because the record or its firearm no longer exists. It may have been deleted on another phone."
+    >
       {changes.map(({ id, title, method, fields }) => (
         <View key={id}>
           <Text variant="bodyMedium" style={shared.strong}>

@@ -10,7 +10,7 @@ import type { Purchase } from '../utils/domain/records';
 import { costOf, roundsOf } from '../utils/domain/stats';
 import { count } from '../utils/domain/wording';
 import { PressableSheet } from './PressableSheet';
-import { Hint } from './Section';
+import { Hint } from './Hint';
 import { SyncBadge } from './SyncBadge';
 import { shared } from './theme';
 

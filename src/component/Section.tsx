@@ -12,14 +12,6 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
   );
 }
 
-export function Hint({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Text variant="bodyMedium" style={[shared.muted, shared.shrink]}>
-      {children}
-    </Text>
-  );
-}
-
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>

@@ -1,12 +1,15 @@
 import * as calls from '../utils/api/calls';
 import { isRefusal } from '../utils/api/failure';
 import { localDay } from '../utils/domain/dates';
+import type { Sql } from '../utils/offline/database';
 import { buildExport } from '../utils/offline/export';
 import { readOverview } from '../utils/offline/overview';
+import { countUnsaved } from '../utils/offline/owners';
 import { eraseOwner } from './ownerLifecycle';
 import type { Thunk } from './store';
 
 export type PasskeyOutcome = 'added' | 'cancelled' | 'sign-in-again';
+export type ExportOutcome = 'shared' | 'not-loaded' | 'interrupted';
 
 export function addPasskey(): Thunk<Promise<PasskeyOutcome>> {
   return async (_dispatch, _, { owner: { session }, device }) => {
@@ -23,34 +26,40 @@ export function addPasskey(): Thunk<Promise<PasskeyOutcome>> {
   };
 }
 
-/** False when this device does not have all of the owner's records yet, so that a file would be incomplete. */
-export function exportData(onProgress: (fraction: number) => void): Thunk<Promise<boolean>> {
-  return async (_dispatch, _, runtime) => {
+/** A file is not shared if it would be incomplete, or if the owner has left the app while it was being made. */
+export function exportData(onProgress: (fraction: number) => void): Thunk<Promise<ExportOutcome>> {
+  return async (_dispatch, getState, runtime) => {
     const { owner, device, network } = runtime;
     const now = network.clock.now();
     const options = { email: owner.email, exportedAt: new Date(now).toISOString(), onProgress };
     const json = await owner.ledger.read((scope) => buildExport(scope, options));
-    if (json === null || runtime.active !== owner) return false;
+    if (json === null) return 'not-loaded';
+    // The share sheet would open above the lock screen, for whoever holds the phone by then.
+    const { isLockOn } = await owner.ledger.read(readOverview);
+    const { isUnlocked, inBackgroundSince } = getState().lock;
+    if (runtime.active !== owner || inBackgroundSince || (isLockOn && !isUnlocked)) return 'interrupted';
     await device.exportFile.share(`register-${localDay(now)}.json`, json);
-    return true;
+    return 'shared';
   };
 }
 
-/** Tries to send the queue and signs out if that empties it. Otherwise resolves with the number left unsent. */
+/** Tries to send the queue, and signs out unless changes would be lost. Resolves with their number. */
 export function signOutIfSynced(): Thunk<Promise<number>> {
   return async (dispatch, _, { owner }) => {
-    const before = await owner.ledger.read(readOverview);
-    if (before.unsentCount > 0) await owner.sync.request();
-    const after = await owner.ledger.read(readOverview);
-    // Changes that this very sync found overtaken by a delete count too, or their notice would be wiped unread.
-    const unsent = after.unsentCount + Math.max(0, after.lostChanges.length - before.lostChanges.length);
-    if (unsent === 0) await dispatch(eraseOwner(null, owner));
-    return unsent;
+    const { ledger, sync } = owner;
+    if ((await ledger.read(readOverview)).unsentCount > 0) await sync.request();
+    let unsaved = 0;
+    const isAllSaved = async (sql: Sql): Promise<boolean> => {
+      unsaved = await countUnsaved(sql, ledger.uid);
+      return unsaved === 0;
+    };
+    await dispatch(eraseOwner(null, owner, isAllSaved));
+    return unsaved;
   };
 }
 
 export function signOutAndDiscard(): Thunk {
-  return eraseOwner(null);
+  return (dispatch, _, { owner }) => dispatch(eraseOwner(null, owner));
 }
 
 export function deleteAccount(): Thunk {

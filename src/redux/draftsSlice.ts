@@ -2,13 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { sessionClosed, sessionOpened } from './sessionSlice';
 
-export interface OpenScreen {
+interface OpenScreen {
   key: string;
   name: string;
   params?: object;
 }
 
-export interface Draft {
+interface Draft {
   /** The record as it was when the form opened, which an edit is compared with. */
   original: object;
   values: object;

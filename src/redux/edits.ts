@@ -1,5 +1,4 @@
 import { changedFields } from '../utils/domain/changes';
-import { type Day, localDay } from '../utils/domain/dates';
 import type { RecordKind } from '../utils/domain/records';
 import type { FirearmFields, ProfileFields, PurchaseFields } from '../utils/domain/schemas';
 import * as edits from '../utils/offline/edits';
@@ -9,7 +8,7 @@ import { discardRefused } from '../utils/offline/refusals';
 import { ledgerChanged } from './ledgerQueries';
 import type { Thunk } from './store';
 
-export interface Saved {
+interface Saved {
   id: string;
   outcome: edits.SaveOutcome;
 }
@@ -57,8 +56,4 @@ export function discardChange(recordId: string): Thunk {
 
 export function dismissLostChanges(upToId: number): Thunk {
   return commit((scope) => removeLostChanges(scope, upToId));
-}
-
-export function readToday(): Thunk<Day> {
-  return (_dispatch, _, { network }) => localDay(network.clock.now());
 }

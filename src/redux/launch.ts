@@ -1,6 +1,5 @@
 import { ensureOwner } from '../utils/offline/owners';
-import { cameToForeground, wentToBackground } from './lockSlice';
-import { canLock, currentMoment } from './lock';
+import { canLock } from './lock';
 import { readCredentials, startOwner } from './ownerLifecycle';
 import { launchFailed, sessionClosed } from './sessionSlice';
 import type { Thunk } from './store';
@@ -25,18 +24,4 @@ export function launch(): Thunk {
         dispatch(launchFailed(isOpenElsewhere(error) ? 'open-elsewhere' : 'storage'));
       }
     });
-}
-
-export function syncNow(): Thunk {
-  return async (_dispatch, _, runtime) => runtime.active?.sync.request();
-}
-
-/** `inactive` is not the background: iOS reports it during the unlock prompt and under Control Centre. */
-export function appStateChanged(state: string): Thunk<void> {
-  return (dispatch, _, runtime) => {
-    if (state === 'background') dispatch(wentToBackground(currentMoment(runtime)));
-    if (state !== 'active') return;
-    dispatch(cameToForeground(currentMoment(runtime)));
-    void dispatch(syncNow());
-  };
 }

@@ -1,6 +1,5 @@
-import type { Credentials, SessionEnd } from '../utils/api/session';
-import { Session } from '../utils/api/session';
-import type { Database } from '../utils/offline/database';
+import { type Credentials, Session, type SessionEnd } from '../utils/api/session';
+import type { Database, Sql } from '../utils/offline/database';
 import { Ledger } from '../utils/offline/ledger';
 import { wipeOwner } from '../utils/offline/owners';
 import { syncOnce } from '../utils/offline/sync';
@@ -45,7 +44,7 @@ export function startOwner(database: Database, credentials: Credentials, isUnloc
     };
     const sync = new SyncLoop({
       clock: network.clock,
-      run: (isRetry) => syncOnce(parts, isRetry),
+      run: (failures) => syncOnce(parts, failures),
       onPhase: (phase) => dispatch(syncPhaseChanged(phase)),
     });
     const owner: ActiveOwner = { email, ledger, session, sync };
@@ -79,22 +78,32 @@ export function suspendOwner(reason: SignedOutReason, only?: ActiveOwner): Thunk
   };
 }
 
-/** Returns to Welcome and leaves nothing of the owner on the device. If the wipe fails, they stay signed in. */
-export function eraseOwner(reason: SignedOutReason | null, only?: ActiveOwner): Thunk {
-  return (dispatch, _, runtime) => {
-    const owner = only ?? runtime.owner;
-    return runtime.accountChange.runExclusive(async () => {
-      if (runtime.active !== owner) return;
-      await runtime.device.exportFile.remove();
-      await owner.ledger.write(async ({ sql, uid }) => {
+/**
+ * Returns to Welcome and leaves nothing of the owner on the device, even if their session has expired meanwhile.
+ * `mayErase` is asked inside the wipe's transaction, so that no save can come between its answer and the wipe.
+ */
+export function eraseOwner(
+  reason: SignedOutReason | null,
+  owner: ActiveOwner,
+  mayErase: (sql: Sql) => Promise<boolean> = async () => true,
+): Thunk {
+  return (dispatch, _, runtime) =>
+    runtime.accountChange.runExclusive(async () => {
+      if (runtime.active && runtime.active !== owner) return;
+      const { uid } = owner.ledger;
+      const database = await runtime.database();
+      const isErased = await database.write(async (sql) => {
+        if (!(await mayErase(sql))) return false;
+        await runtime.device.exportFile.remove();
         await wipeOwner(sql, uid);
         // Before the commit: tokens that outlived a wipe would sign the owner in again at the next launch.
         await runtime.device.keychain.remove('session');
+        return true;
       });
-      dispatch(workspaceWiped(owner.ledger.uid));
+      if (!isErased) return;
+      dispatch(workspaceWiped(uid));
       await dispatch(stopOwner(owner, reason));
       // It needs free space, which a phone may lack. The owner is gone by now, and what is left is encrypted.
-      await (await runtime.database()).scrub().catch(() => undefined);
+      await database.scrub().catch(() => undefined);
     });
-  };
 }

@@ -5,7 +5,7 @@ export type SignedOutReason = 'expired' | 'account-deleted' | 'add-passkey' | 'n
 
 export type LaunchFault = 'open-elsewhere' | 'storage';
 
-export type SessionState =
+type SessionState =
   | { status: 'starting' }
   | { status: 'failed'; fault: LaunchFault }
   | { status: 'signed-out'; reason: SignedOutReason | null }

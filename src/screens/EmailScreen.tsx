@@ -4,7 +4,7 @@ import { Button } from '../component/Button';
 import { FormScroll } from '../component/FormScroll';
 import { Message } from '../component/Message';
 import { Screen } from '../component/Screen';
-import { Hint } from '../component/Section';
+import { Hint } from '../component/Hint';
 import { TextField } from '../component/TextField';
 import type { SignInScreenProps } from '../navigation/routes';
 import { codeFailureMessage } from '../redux/failureMessage';

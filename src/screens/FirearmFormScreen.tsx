@@ -30,7 +30,7 @@ function FirearmForm({ navigation, existing }: Props & { existing?: RecordView<F
   const dispatch = useAppDispatch();
   const today = useToday();
   const opening: Original<FirearmFields> = existing?.record ?? { acquiredOn: today() };
-  const { control, original, handleSubmit, setError, clearDraft } = useDraftForm({
+  const { control, original, handleSubmit, setError, finish } = useDraftForm({
     original: opening,
     toValues: toFirearmValues,
     read: (values, { acquiredOn }) => readFirearmForm(values, today(), acquiredOn),
@@ -43,9 +43,7 @@ function FirearmForm({ navigation, existing }: Props & { existing?: RecordView<F
       setError('serialNumber', { message: SERIAL_DUPLICATE_MESSAGE }, { shouldFocus: true });
     }
     if (outcome !== 'saved') return;
-    clearDraft();
-    if (existing) navigation.goBack();
-    else navigation.replace('FirearmDetail', { firearmId: id });
+    finish(existing ? navigation.goBack : () => navigation.replace('FirearmDetail', { firearmId: id }));
   });
 
   return (

@@ -14,7 +14,10 @@ export function LaunchFailedScreen({ fault, onRetry }: Props): ReactElement {
     return <DoorScreen title="Open in another tab" text="Close the other tab, then reload this one." />;
   }
   return (
-    <DoorScreen title="The safe did not open" text="This device’s storage could not be read. Nothing has been removed.">
+    <DoorScreen
+      title="The safe did not open"
+      text="This device’s storage could not be read. Nothing has been removed. If it keeps failing, reinstalling the app brings back all that was synced."
+    >
       <Button label="Try again" onPress={onRetry} />
     </DoorScreen>
   );

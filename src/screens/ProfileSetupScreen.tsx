@@ -15,7 +15,7 @@ import { suggestCountries } from '../utils/domain/suggestions';
 import { Field } from './parts/Field';
 import { NOT_STORED, useAction } from './parts/useAction';
 import { useDraftForm } from './parts/useDraftForm';
-import { SignOutButton } from './settings/SignOutButton';
+import { SignOutButton } from './parts/SignOutButton';
 
 export function ProfileSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();

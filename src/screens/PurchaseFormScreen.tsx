@@ -38,16 +38,13 @@ function PurchaseForm({ title, firearm, existing, lastCurrency, goBack }: FormPr
   const today = useToday();
   const blank = { firearmId: firearm.id, caliber: firearm.caliber, purchasedOn: today() };
   const opening: Original<PurchaseFields> = existing?.record ?? blank;
-  const { control, original, handleSubmit, clearDraft } = useDraftForm({
+  const { control, original, handleSubmit, finish } = useDraftForm({
     original: opening,
     toValues: (purchase) => toPurchaseValues({ ...purchase, currency: purchase.currency ?? lastCurrency }),
     read: (values, { purchasedOn }) => readPurchaseForm(values, today(), purchasedOn),
   });
 
-  const close = (): void => {
-    clearDraft();
-    goBack();
-  };
+  const close = (): void => finish(goBack);
   const save = handleSubmit(async (fields) => {
     const { outcome } = await dispatch(savePurchase(fields, original));
     if (outcome === 'saved') close();

@@ -18,7 +18,7 @@ import { AppLockSwitch } from './settings/AppLockSwitch';
 import { DeleteAccountButton } from './settings/DeleteAccountButton';
 import { DisplayNameForm } from './settings/DisplayNameForm';
 import { ExportButton } from './settings/ExportButton';
-import { SignOutButton } from './settings/SignOutButton';
+import { SignOutButton } from './parts/SignOutButton';
 
 export function SettingsScreen({ navigation }: OwnerScreenProps<'Settings'>): ReactElement {
   const email = useAppSelector(selectEmail);

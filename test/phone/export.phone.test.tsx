@@ -1,5 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { appFiles, phone } from '../../src/utils/device/testing/phone';
+import { sqlite } from '../../src/utils/offline/testing/nativeSqlite';
 import { relaunchApp } from './support/app';
+import { reportAppState } from './support/appState';
 import { see, seeScreen, tap } from './support/controls';
 import { addFirearmOffline, exportData, returnToLockedApp, seeSafe, SERIAL, startInSafe } from './support/owner';
 
@@ -45,6 +49,15 @@ test('a share sheet that fails is reported, and the next try works', async () =>
 
   phone.sharing.failing = false;
   expect((await exportData()).firearms).toHaveLength(1);
+});
+
+test('nothing is shared if the owner leaves while the file is being made', async () => {
+  await startInSafe({ appLock: true });
+  await tap('Settings');
+  sqlite.beforeStatement = (sql) => sql.includes('AS unsent FROM') && reportAppState('background');
+  await tap('Export my data');
+  await screen.findByText(/The export was stopped/, { includeHiddenElements: true });
+  expect(phone.sharing.shared).toEqual([]);
 });
 
 describe('the file is gone', () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { destroyWindow, fillDisk, freeDisk, openWindow, settle } from './support/app';
+import { destroyWindow, fillDisk, freeDisk, openWindow, settle, stallDisk } from './support/app';
 import { pressAndroidBack } from './support/appState';
 import { answerDialog, choose, everythingMounted, see, seeScreen, tap, type } from './support/controls';
 import {
@@ -31,6 +31,19 @@ test('a failed commit keeps the form open and says so, and Save works once there
   await saveFirearm();
   await waitForSync();
   expect(await serialsOnServer(owner)).toEqual([SERIAL, 'CD456']);
+});
+
+test('a form cannot be discarded while its save is under way, and Safe stays under the new firearm', async () => {
+  await startInSafe();
+  await fillFirearmForm('P-10 C', 'CD456');
+  const release = stallDisk();
+  await tap('Save');
+  await tap('Cancel');
+  expect(everythingMounted()).not.toContain('Discard changes?');
+  release();
+  await seeScreen('Firearm');
+  await tap('Back');
+  await seeScreen('Safe');
 });
 
 // A purchase, because a second firearm would be stopped by its serial number anyway.

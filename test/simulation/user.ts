@@ -2,6 +2,7 @@ import assert from 'node:assert';
 
 import { signOutAndDiscard, signOutIfSynced } from '../../src/redux/account';
 import * as edits from '../../src/redux/edits';
+import { readToday } from '../../src/redux/today';
 import { editedForm, firearmForm, purchaseForm } from '../support/fields';
 import type { Phone } from '../support/phone';
 import { type Fields, intendedChange, type Save } from './model';
@@ -149,7 +150,7 @@ export class User {
   /** New values for about the given share of a form's fields. A fast clock makes today a day that is refused. */
   private typed(kind: Kind, share: number): Fields {
     const { dice } = this.run;
-    const day = dice.chance(0.4) ? this.phone.store.dispatch(edits.readToday()) : dice.pick(PAST_DAYS);
+    const day = dice.chance(0.4) ? this.phone.store.dispatch(readToday()) : dice.pick(PAST_DAYS);
     // For a while every phone favours the same serial, so that they collide before they have heard from each other.
     const favoured = `AB${100 + Math.floor(this.run.model.saves.length / 7)}`;
     const serialNumber = dice.chance(0.8) ? favoured : `SN${this.run.fresh()}`;

@@ -15,6 +15,9 @@ export const repeated: Fate = (exchange) => exchange.serve().then(() => online(e
 
 export const bodyStalls: Fate = async (exchange) => exchange.answer({ ...(await exchange.serve()), text: undefined });
 
+export const misrouted: Fate = async (exchange) =>
+  exchange.answer(await exchange.serve({ ...exchange.request, path: `/api${exchange.request.path}` }));
+
 export const replyWith =
   (reply: WireReply): Fate =>
   (exchange) =>

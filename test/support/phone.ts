@@ -4,7 +4,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { appStateChanged, launch } from '../../src/redux/launch';
+import { appStateChanged } from '../../src/redux/foreground';
+import { launch } from '../../src/redux/launch';
 import type { Services } from '../../src/redux/runtime';
 import { sendCode, verifyCode } from '../../src/redux/signIn';
 import { type AppStore, createStore, type Thunk } from '../../src/redux/store';

@@ -123,6 +123,14 @@ describe('signing out', () => {
     expect((await phone.shows.overview()).lostChanges).toMatchObject([{ fields: { notes: 'Late' } }]);
   });
 
+  test('warns of a save that comes just before the wipe', async () => {
+    const { phone } = await setUpWorld();
+    phone.connection = offline;
+    const [unsent, id] = await Promise.all([phone.run(signOutIfSynced()), addFirearm(phone)]);
+    expect(unsent).toBe(1);
+    expect(await cardIds(phone)).toEqual([id]);
+  });
+
   test('ends the session on the server', async () => {
     const { phone, server, world } = await setUpWorld();
     const { accessToken: token } = phone.tokens;

@@ -1,4 +1,15 @@
-import { apiError, bodyStalls, type Fate, inTurn, noReply, offline, online, portal, replyWith } from '../support/fates';
+import {
+  apiError,
+  bodyStalls,
+  type Fate,
+  inTurn,
+  misrouted,
+  noReply,
+  offline,
+  online,
+  portal,
+  replyWith,
+} from '../support/fates';
 import { addFirearm, deleteFirearm, unsentCount, setUpTwoPhones, setUpWorld } from '../support/scenes';
 
 const SECOND = 1000;
@@ -26,6 +37,8 @@ describe.each([
   ["a portal's 200", portal(200)],
   ["a portal's 404", portal(404)],
   ["a portal's 410", portal(410)],
+  ["a gateway's JSON 403", apiError(403, 'ACCESS_DENIED')],
+  ['a proxy that sends requests to the wrong path', misrouted],
   ['JSON that is not from the API', replyWith({ status: 200, text: '{"status":"login required"}' })],
 ])('%s', (_, fate) => {
   test('keeps an add and a delete queued and unflagged until the server answers', async () => {

@@ -32,7 +32,7 @@ export function FormScreen({ title, onSave, summary, children }: Props): ReactEl
   return (
     <Screen title={title} onCancel={navigation.goBack} footer={footer}>
       <FormScroll>{children}</FormScroll>
-      <LeaveGuard />
+      <LeaveGuard isSaving={saving.isBusy} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useAppSelector, useAppStore } from '../../redux/hooks';
 import type { AppState } from '../../redux/store';
 
 /** Asks before a screen with unsaved text is left, whether by its button, a swipe or Android's Back. */
-export function LeaveGuard(): ReactElement | null {
+export function LeaveGuard({ isSaving }: { isSaving?: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const store = useAppStore();
   const { key } = useRoute();
@@ -16,8 +16,9 @@ export function LeaveGuard(): ReactElement | null {
 
   usePreventRemove(useAppSelector(hasDraft), ({ data: { action } }) => {
     // Save clears the draft and leaves at once, before this has rendered again.
-    if (hasDraft(store.getState())) setBlocked(action);
-    else navigation.dispatch(action);
+    if (!hasDraft(store.getState())) navigation.dispatch(action);
+    // A save under way cannot be discarded any more, and leaves by itself.
+    else if (!isSaving) setBlocked(action);
   });
 
   if (!blocked) return null;

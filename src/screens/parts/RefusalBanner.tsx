@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../component/Button';
 import { Banner } from '../../component/Message';
-import { Hint } from '../../component/Section';
+import { Hint } from '../../component/Hint';
 import { discardChange } from '../../redux/edits';
 import { useAppDispatch } from '../../redux/hooks';
 import type { Refusal } from '../../redux/ledgerQueries';

@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
@@ -16,13 +16,10 @@ interface Options<Original, Values, Fields> {
   read(values: Values, original: Original): Checked<Fields>;
 }
 
-export interface DraftForm<Original, Values extends TypedValues, Fields> extends UseFormReturn<
-  Values,
-  unknown,
-  Fields
-> {
+interface DraftForm<Original, Values extends TypedValues, Fields> extends UseFormReturn<Values, unknown, Fields> {
   original: Original;
-  clearDraft(): void;
+  /** Forgets the draft, and then leaves, unless the owner has left already. */
+  finish(leave?: () => void): void;
 }
 
 /** A form whose typed text is mirrored to the store, and so outlasts a lock or an expired session. */
@@ -32,6 +29,7 @@ export function useDraftForm<Original extends object, Values extends TypedValues
   const { toValues, read } = options;
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const navigation = useNavigation();
   const { key: screenKey } = useRoute();
   const [opened] = useState(() => {
     const draft = selectDraft(store.getState(), screenKey);
@@ -64,5 +62,9 @@ export function useDraftForm<Original extends object, Values extends TypedValues
     [subscribe, dispatch, screenKey, original, untouched],
   );
 
-  return { ...form, original, clearDraft: () => dispatch(draftCleared(screenKey)) };
+  const finish = (leave?: () => void): void => {
+    dispatch(draftCleared(screenKey));
+    if (navigation.isFocused()) leave?.();
+  };
+  return { ...form, original, finish };
 }

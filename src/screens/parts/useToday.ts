@@ -1,5 +1,5 @@
-import { readToday } from '../../redux/edits';
 import { useAppDispatch } from '../../redux/hooks';
+import { readToday } from '../../redux/today';
 import type { Day } from '../../utils/domain/dates';
 
 /** A function, not a value, because a form can stay open past midnight. */

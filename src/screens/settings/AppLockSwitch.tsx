@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Message } from '../../component/Message';
-import { Hint } from '../../component/Section';
+import { Hint } from '../../component/Hint';
 import { SwitchRow } from '../../component/SwitchRow';
 import { useAppDispatch } from '../../redux/hooks';
 import { setAppLock, type UnlockSupport } from '../../redux/lock';

@@ -13,7 +13,7 @@ import { useDraftForm } from '../parts/useDraftForm';
 
 export function DisplayNameForm({ displayName }: { displayName: string }): ReactElement {
   const dispatch = useAppDispatch();
-  const { control, handleSubmit, setValue, clearDraft } = useDraftForm({
+  const { control, handleSubmit, setValue, finish } = useDraftForm({
     original: { displayName },
     toValues: toProfileValues,
     read: readProfileForm,
@@ -23,7 +23,7 @@ export function DisplayNameForm({ displayName }: { displayName: string }): React
   const submit = handleSubmit(async (fields) => {
     await dispatch(saveProfile({ displayName: fields.displayName }));
     setValue('displayName', fields.displayName);
-    clearDraft();
+    finish();
   });
   const save = (): Promise<void> => saving.run(submit);
 

@@ -2,19 +2,25 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../component/Button';
 import { Message } from '../../component/Message';
-import { Hint } from '../../component/Section';
-import { exportData } from '../../redux/account';
+import { Hint } from '../../component/Hint';
+import { exportData, type ExportOutcome } from '../../redux/account';
 import { useAppDispatch } from '../../redux/hooks';
 import { useAction } from '../parts/useAction';
+
+const NOT_SHARED: Partial<Record<ExportOutcome, string>> = {
+  'not-loaded': 'Your safe is still loading. Export it once it has loaded.',
+  interrupted: 'The export was stopped because you left the app. Try again.',
+};
 
 export function ExportButton(): ReactElement {
   const dispatch = useAppDispatch();
   const [percent, setPercent] = useState(0);
-  const [isIncomplete, setIncomplete] = useState(false);
+  const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
   const { run, isBusy, error } = useAction('The file could not be made or shared. Free some storage and try again.');
   const start = async (): Promise<void> => {
     setPercent(0);
-    setIncomplete(!(await dispatch(exportData((fraction) => setPercent(Math.floor(fraction * 20) * 5)))));
+    setOutcome(null);
+    setOutcome(await dispatch(exportData((fraction) => setPercent(Math.floor(fraction * 20) * 5))));
   };
 
   return (
@@ -23,7 +29,7 @@ export function ExportButton(): ReactElement {
       <Hint>
         {isBusy ? `Preparing the file… ${percent}%` : 'The file holds full serial numbers and is not encrypted.'}
       </Hint>
-      <Message tone="error" text={isIncomplete ? 'Your safe is still loading. Export it once it has loaded.' : error} />
+      <Message tone="error" text={outcome ? NOT_SHARED[outcome] : error} />
     </>
   );
 }

@@ -1,16 +1,8 @@
 import { z } from 'zod';
 
 import { ERROR_STATUS, type ErrorCode } from '../domain/protocol';
+import type { Clock } from './clock';
 import { ApiError, type Failure } from './failure';
-
-export interface Clock {
-  /** Wall time, which the owner can set. */
-  now(): number;
-  /** Never goes backwards, but stops while the phone sleeps. */
-  monotonic(): number;
-  /** Returns a function that cancels the callback. */
-  after(milliseconds: number, callback: () => void): () => void;
-}
 
 export interface Network {
   apiUrl: string;
@@ -41,9 +33,10 @@ interface RawReply {
 const TIMEOUT_MS = 10_000;
 
 const errorBody = z.object({
-  code: z.string().regex(/^[A-Z_]+$/),
+  code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  isUnknownRoute: z.boolean().optional(),
 });
 
 /** Seconds, or a date. The date is measured from the reply's own, because this device's clock may be wrong. */
@@ -86,13 +79,11 @@ async function exchangeInTime(network: Network, call: Call<unknown>, caller: Cal
 
 function toFailure({ status, retryAfterMs, json }: RawReply): Failure {
   const error = errorBody.safeParse(json).data;
-  if (!error || status < 400 || status >= 500) return { kind: 'unreachable', retryAfterMs };
+  // A gateway's error can be JSON too, and only the API's own may end a session or refuse a save.
+  const isAnswer = error && !error.isUnknownRoute && ERROR_STATUS[error.code as ErrorCode] === status;
+  if (!isAnswer || status >= 500) return { kind: 'unreachable', retryAfterMs };
   if (status === 429) return { kind: 'rate-limited', retryAfterMs };
-  if (status === 401) {
-    // A gateway's 401 can be JSON too, and only the API's own may end a session.
-    const isFromApi = ERROR_STATUS[error.code as ErrorCode] === status;
-    return isFromApi ? { kind: 'unauthenticated', code: error.code } : { kind: 'unreachable', retryAfterMs };
-  }
+  if (status === 401) return { kind: 'unauthenticated', code: error.code };
   return { kind: 'refused', code: error.code, message: Object.values(error.fields ?? {}).join(' ') || error.message };
 }
 

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import type { ExportFile } from './types';
 
 /** In the cache, because neither platform backs that up. */
-const exportFolder = () => new Directory(Paths.cache, 'export');
+const exportFolder = (): Directory => new Directory(Paths.cache, 'export');
 
 export const exportFile: ExportFile = {
   async share(fileName, json) {

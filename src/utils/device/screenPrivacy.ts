@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { ScreenPrivacy } from './types';
 
 /** Before Android 13 the flag that blocks capture is also what blanks Recents, so MainActivity sets it for good. */
-const isAlwaysBlocked = () => Platform.OS === 'android' && Platform.Version < 33;
+const isAlwaysBlocked = (): boolean => Platform.OS === 'android' && Platform.Version < 33;
 
 export const screenPrivacy: ScreenPrivacy = {
   async setCaptureBlocked(blocked) {

@@ -2,7 +2,7 @@ import type { RecordKind } from './records';
 import type { FirearmFields, ProfileFields, PurchaseFields } from './schemas';
 
 export type ChangeKind = RecordKind | 'profile';
-export type ChangeMethod = 'POST' | 'PATCH' | 'PUT' | 'DELETE';
+type ChangeMethod = 'POST' | 'PATCH' | 'PUT' | 'DELETE';
 export type ChangedFields = Partial<FirearmFields> | Partial<PurchaseFields> | Partial<ProfileFields>;
 
 /** One write as it goes to the server. */

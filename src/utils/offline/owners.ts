@@ -25,6 +25,15 @@ export async function admitOwner(sql: Sql, uid: string, isNew: boolean, canLock:
   return owner?.app_lock === 1;
 }
 
+/** The changes that a wipe would take unseen: those still queued, and lost ones whose notice is not dismissed. */
+export async function countUnsaved(sql: Sql, uid: string): Promise<number> {
+  const row = await sql.getFirstAsync<{ total: number }>(
+    'SELECT (SELECT count(*) FROM outbox WHERE uid = $uid) + (SELECT count(*) FROM lost_changes WHERE uid = $uid) AS total',
+    { $uid: uid },
+  );
+  return row?.total ?? 0;
+}
+
 export async function wipeOwner(sql: Sql, uid: string): Promise<void> {
   await dropCopy(sql, uid, 'shown');
   await dropCopy(sql, uid, 'staged');

@@ -8,7 +8,7 @@ import type { Ledger, Scope } from './ledger';
 import { queuedRecords } from './outbox';
 import { storeProfile } from './owners';
 
-export interface PullOptions {
+interface PullOptions {
   pageSize: number;
   onChange(): void;
   onReceived(recordCount: number): void;

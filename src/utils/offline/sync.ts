@@ -1,11 +1,11 @@
-import type { Clock } from '../api/http';
+import type { Clock } from '../api/clock';
 import type { Session } from '../api/session';
 import type { Ledger } from './ledger';
 import { releaseFreedSerials } from './outbox';
 import { pullProfile, pullRecords } from './pull';
 import { push } from './push';
 
-export interface SyncParts {
+interface SyncParts {
   ledger: Ledger;
   session: Session;
   clock: Clock;
@@ -18,11 +18,14 @@ export interface SyncParts {
 /** Screens re-read at most this often while a long queue drains, which leaves the database to the owner. */
 const REFRESH_INTERVAL_MS = 250;
 
-/** After a failure pages are smaller, so that a slow connection can finish one within the timeout. */
-const PAGE_SIZE = { usual: 1000, afterFailure: 100 };
+/**
+ * Large pages are the quickest to store, since each commit rewrites much of the indexes. They shrink with each
+ * failure in a row, so that a slow connection can finish one within the timeout.
+ */
+const pageSizeAfter = (failures: number): number => [5000, 1000, 200][failures] ?? 50;
 
 /** One round of sync: send the queue, then fetch what is new. Rejects when it should be tried again. */
-export async function syncOnce(parts: SyncParts, isRetry: boolean): Promise<void> {
+export async function syncOnce(parts: SyncParts, failures: number): Promise<void> {
   const { ledger, session, clock, onReceived } = parts;
   let isStale = false;
   let refreshedAt = clock.monotonic();
@@ -40,8 +43,7 @@ export async function syncOnce(parts: SyncParts, isRetry: boolean): Promise<void
     await push(ledger, session, onChange);
     refresh();
     if (await pullProfile(ledger, session)) parts.onChange();
-    const pageSize = isRetry ? PAGE_SIZE.afterFailure : PAGE_SIZE.usual;
-    await pullRecords(ledger, session, { pageSize, onChange, onReceived });
+    await pullRecords(ledger, session, { pageSize: pageSizeAfter(failures), onChange, onReceived });
     if (await ledger.write(releaseFreedSerials)) {
       onChange();
       await push(ledger, session, onChange);

@@ -1,11 +1,12 @@
 import { retryAfterOf } from '../api/failure';
-import type { Clock } from '../api/http';
+import type { Clock } from '../api/clock';
 
 export type SyncPhase = 'idle' | 'syncing' | 'waiting';
 
 interface SyncLoopOptions {
   clock: Clock;
-  run(isRetry: boolean): Promise<void>;
+  /** `failures` counts the attempts that have failed in a row. */
+  run(failures: number): Promise<void>;
   onPhase(phase: SyncPhase): void;
 }
 
@@ -57,7 +58,7 @@ export class SyncLoop {
     this.cancelRetry?.();
     onPhase('syncing');
     try {
-      await run(this.failures > 0);
+      await run(this.failures);
       this.failures = 0;
     } catch (error) {
       this.failures += 1;

@@ -73,6 +73,14 @@ export function fillDisk() {
   };
 }
 
+/** Holds up the next transaction, as a long export would. The result lets it go on. */
+export function stallDisk(): () => void {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  sqlite.beforeStatement = () => released;
+  return release;
+}
+
 export function freeDisk() {
   sqlite.beforeStatement = () => {};
 }

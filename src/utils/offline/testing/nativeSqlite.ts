@@ -10,8 +10,8 @@ const connections = new Map<string, Sqlite.Database>();
 export const sqlite = {
   /** In memory where the system offers that, because a sync to disk at each commit would be most of a test's time. */
   directory: mkdtempSync(join(existsSync('/dev/shm') ? '/dev/shm' : tmpdir(), 'register-phone-')),
-  /** Runs before each statement. It can throw, as a full or failing disk would. */
-  beforeStatement: (_sql: string, _path: string): void => {},
+  /** Runs before each statement. It can throw, as a full or failing disk would, and a promise from it holds up a BEGIN. */
+  beforeStatement: (_sql: string, _path: string): unknown => undefined,
   /** Ends a file's connection as the death of the app would: an open transaction is lost. */
   crash(path: string) {
     connections.get(path)?.close();
@@ -48,7 +48,7 @@ class NativeDatabase {
     connections.set(this.path, this.connection);
   }
   async execAsync(sql: string) {
-    sqlite.beforeStatement(sql, this.path);
+    await sqlite.beforeStatement(sql, this.path);
     this.connection.exec(sql);
   }
   async prepareAsync(statement: NativeStatement, sql: string) {

@@ -2,11 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../component/Button';
 import { ConfirmDialog } from '../../component/ConfirmDialog';
+import { Dialog } from '../../component/Dialog';
 import { Message } from '../../component/Message';
+import { Loading } from '../../component/StatusPanel';
 import { signOutAndDiscard, signOutIfSynced } from '../../redux/account';
 import { useAppDispatch } from '../../redux/hooks';
 import { count } from '../../utils/domain/wording';
-import { useAction } from '../parts/useAction';
+import { useAction } from './useAction';
 
 export function SignOutButton({ tone }: { tone: 'outlined' | 'quiet' }): ReactElement {
   const dispatch = useAppDispatch();
@@ -16,7 +18,13 @@ export function SignOutButton({ tone }: { tone: 'outlined' | 'quiet' }): ReactEl
 
   return (
     <>
-      <Button label="Sign out" icon="logout" tone={tone} isBusy={isBusy} onPress={() => run(signOut)} />
+      <Button label="Sign out" icon="logout" tone={tone} onPress={() => run(signOut)} />
+      {/* It keeps the owner from starting a form that the wipe would take with it. */}
+      {isBusy && unsent === 0 && (
+        <Dialog label="Signing out">
+          <Loading text="Signing out…" />
+        </Dialog>
+      )}
       {unsent === 0 ? (
         <Message tone="error" text={error} />
       ) : (
