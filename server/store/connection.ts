@@ -10,13 +10,16 @@ const LOCK_WAIT_MS = 50;
 export function connect(file: string): Database {
   const db = new Sqlite(file, { fileMustExist: true });
   try {
-    // The padding in the schema is one page long.
-    db.pragma('page_size = 4096');
+    // Random ids dirty a page for each write, so small pages write less. The schema's padding is one page long.
+    db.pragma('page_size = 2048');
     db.pragma('journal_mode = WAL');
     // The default for WAL is NORMAL, which can lose a commit when the power fails.
     db.pragma('synchronous = FULL');
+    // Under load the same index pages change again and again; a longer log copies each back to the file less often.
+    db.pragma('wal_autocheckpoint = 8000');
     db.pragma('foreign_keys = ON');
     db.pragma('secure_delete = ON');
+    db.pragma('cache_size = -8000');
     db.pragma('temp_store = MEMORY');
     migrate(db);
     db.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);

@@ -18,7 +18,7 @@ const MIGRATIONS = [
   CREATE TABLE identities (
     uid TEXT PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
     email_bucket INTEGER NOT NULL,
-    padding BLOB NOT NULL DEFAULT (zeroblob(4096)),
+    padding BLOB NOT NULL DEFAULT (zeroblob(2048)),
     email TEXT NOT NULL,
     profile TEXT
   ) STRICT;
@@ -32,7 +32,7 @@ const MIGRATIONS = [
     uid TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
     version INTEGER NOT NULL,
     serial_bucket INTEGER,
-    padding BLOB DEFAULT (zeroblob(4096)),
+    padding BLOB DEFAULT (zeroblob(2048)),
     json TEXT,
     UNIQUE (uid, version)
   ) STRICT;

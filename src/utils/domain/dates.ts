@@ -19,7 +19,7 @@ export function localNoon(day: Day): Date {
 
 /** The latest day that has begun anywhere, which is as much as a server can check. */
 export function tomorrowInUtc(instant: number): Day {
-  return moment.utc(instant).add(1, 'day').format(DAY_FORMAT);
+  return new Date(instant + 24 * 60 * 60 * 1000).toISOString().slice(0, DAY_FORMAT.length);
 }
 
 /** The last day that a form accepts. One already saved stays valid: it may come from a time zone that is ahead. */
