@@ -11,7 +11,7 @@ interface Props {
 
 export function LaunchFailedScreen({ fault, onRetry }: Props): ReactElement {
   if (fault === 'open-elsewhere') {
-    return <DoorScreen title="Open in another tab" text="Close the other tab, then reload this one." />;
+    return <DoorScreen title="Already open in another tab" text="Close the other tab, then reload this one." />;
   }
   return (
     <DoorScreen

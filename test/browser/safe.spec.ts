@@ -71,5 +71,5 @@ test('records survive a reload and a server restart', async ({ app, server, inst
 test('a second tab says why it cannot open', async ({ app, server }) => {
   const tab = new App(await app.page.context().newPage(), server);
   await tab.open();
-  await expect(tab.heading('Open in another tab')).toBeVisible();
+  await expect(tab.heading('Already open in another tab')).toBeVisible();
 });
