@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { DEFAULT_SETTINGS, expo, ROOT } from './expo';
 import { digestFiles, listFiles } from './files';
 
-const APP = ['index.ts', 'App.tsx', 'src', 'assets'];
+const APP = ['index.ts', 'App.tsx', 'src', 'assets', 'public'];
 const CONFIGURATION = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'];
 const TEST_CODE = /\.test\.tsx?$|\/testing\//;
 

@@ -35,10 +35,13 @@ test('a serial is revealed on request and masked again after leaving', async ({ 
 });
 
 test('long lists scroll to their end', async ({ app }) => {
+  // Offline meanwhile, so that a sync still running after sign-up cannot fetch half of the records.
+  await app.setOffline(true);
   const account = await app.account();
   const oldest = await addFirearm(account, { model: 'Oldest', acquiredOn: '2001-01-01' });
   await addPurchase(account, oldest.id, { seller: 'First shop', purchasedOn: '2001-01-02' });
   await Promise.all(Array.from({ length: 59 }, () => [addFirearm(account), addPurchase(account, oldest.id)]).flat());
+  await app.setOffline(false);
   await app.foreground();
 
   // Not by the wheel: react-native-web draws more rows when the browser is idle, and endless input leaves it no idle time.
