@@ -1,5 +1,5 @@
 import { ensureOwner } from '../utils/offline/owners';
-import { canLock } from './lock';
+import { canLock, withdrawExport } from './lock';
 import { readCredentials, startOwner } from './ownerLifecycle';
 import { launchFailed, sessionClosed } from './sessionSlice';
 import type { Thunk } from './store';
@@ -12,7 +12,7 @@ export function launch(): Thunk {
     runtime.accountChange.runExclusive(async () => {
       if (runtime.active) return;
       // Android reads a shared export after the sheet closes, so it is cleared now. That must not stop a launch.
-      runtime.device.exportFile.remove().catch(() => undefined);
+      void dispatch(withdrawExport());
       try {
         const database = await runtime.database();
         const credentials = await readCredentials(runtime);

@@ -3,7 +3,14 @@ import type { Firearm, Purchase, RecordKind } from '../domain/records';
 import { searchKey } from '../domain/search';
 import type { Scope } from './ledger';
 import { addLostChange } from './lostChanges';
-import { entriesOfRecord, entriesUnderFirearm, type Entry, type RecordRef, removeEntries } from './outbox';
+import {
+  entriesOfRecord,
+  entriesUnderFirearm,
+  type Entry,
+  type NewEntry,
+  type RecordRef,
+  removeEntries,
+} from './outbox';
 
 interface RecordOfKind {
   firearms: Firearm;
@@ -103,4 +110,9 @@ export async function reconcile(scope: Scope, ref: RecordRef): Promise<void> {
   if (isGone) return abandon(scope, ref.kind === 'firearms' ? await entriesUnderFirearm(scope, ref.id) : entries);
   const edited = entries.reduce((record, entry) => applyEntry(record, entry, scope.uid), server);
   await storeEdited(scope, ref, entries.length > 0 ? edited : null);
+}
+
+/** Reconciles the record that an entry changes. The profile needs nothing: its queue is laid over it when it is read. */
+export async function reconcileRecordOf(scope: Scope, { kind, recordId: id }: NewEntry): Promise<void> {
+  if (kind !== 'profile') await reconcile(scope, { kind, id });
 }

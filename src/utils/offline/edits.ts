@@ -1,7 +1,7 @@
 import type { RecordKind } from '../domain/records';
 import type { FirearmFields, ProfileFields, PurchaseFields } from '../domain/schemas';
 import { firearmTitle, purchaseTitle } from '../domain/wording';
-import { readShownRecord, reconcile } from './cache';
+import { readShownRecord, reconcileRecordOf } from './cache';
 import type { Scope } from './ledger';
 import { entriesOfRecord, type NewEntry, PROFILE_ID, putEntry } from './outbox';
 import { storeLastCurrency } from './owners';
@@ -17,7 +17,7 @@ export type RecordEdit<Fields> =
 async function enqueue(scope: Scope, entry: NewEntry): Promise<'saved'> {
   await putEntry(scope, entry);
   await mergeIntoRefused(scope, entry.recordId);
-  if (entry.kind !== 'profile') await reconcile(scope, { kind: entry.kind, id: entry.recordId });
+  await reconcileRecordOf(scope, entry);
   return 'saved';
 }
 

@@ -2,7 +2,7 @@ import { putProfile, writeRecord } from '../api/calls';
 import { failureOf } from '../api/failure';
 import type { Session } from '../api/session';
 import type { DeleteMarker, RecordKind } from '../domain/records';
-import { dropEntries, readServerRecord, reconcile, storeServerRecords } from './cache';
+import { dropEntries, readServerRecord, reconcileRecordOf, storeServerRecords } from './cache';
 import type { Ledger, Scope } from './ledger';
 import { type Entry, markRefused, nextSendable, removeEntries } from './outbox';
 import { storeProfile } from './owners';
@@ -56,7 +56,7 @@ export async function push(ledger: Ledger, session: Session, onChange: () => voi
     const settle = await accepted(session, entry).catch((error: unknown) => refused(entry, error));
     next = await ledger.write(async (scope) => {
       await settle(scope);
-      if (entry.kind !== 'profile') await reconcile(scope, { kind: entry.kind, id: entry.recordId });
+      await reconcileRecordOf(scope, entry);
       return nextSendable(scope, entry.place);
     });
     onChange();

@@ -1,4 +1,4 @@
-import { dropEntries, readServerRecord, reconcile } from './cache';
+import { dropEntries, readServerRecord, reconcileRecordOf } from './cache';
 import type { Scope } from './ledger';
 import { entriesOfRecord, entriesUnderFirearm, type Entry, putEntry, removeEntries } from './outbox';
 
@@ -42,5 +42,5 @@ export async function discardRefused(scope: Scope, recordId: string): Promise<vo
   const [refused] = entries;
   if (!refused) return;
   await dropRefused(scope, refused, entries);
-  if (refused.kind !== 'profile') await reconcile(scope, { kind: refused.kind, id: recordId });
+  await reconcileRecordOf(scope, refused);
 }
